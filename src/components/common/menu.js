@@ -1,0 +1,17 @@
+import {useEnvironment} from '../context/stores';
+import {useTheme} from '../context/theme';
+
+/**
+ * The platform's menu, anchored to `children`.
+ *
+ * @param {object} props
+ * @param {{id, title, icon?, isDestructive?, isChecked?, isDisabled?}[]} props.actions
+ * @param {(id: string) => void} props.onSelect
+ * @param {'press' | 'longPress'} [props.trigger] With `press` the menu is the
+ *   button, named by `label`, and `children` must not handle touches.
+ */
+export default function Menu({trigger = 'press', ...props}) {
+  const {ContextMenu} = useEnvironment();
+  const theme = useTheme();
+  return <ContextMenu trigger={trigger} themeName={theme.name} {...props} />;
+}

@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import {getControlColor} from '../../theme/themes';
+import {RADIUS} from '../../theme/tokens';
+import {FONT_FAMILY} from '../../theme/typography';
+import {createThemedStyles, useTheme} from '../context/theme';
+import Text from './text';
+
+/** The colours and keyboard of a TextInput in the current theme. */
+export function useInputAppearance() {
+  const {colors, isDark} = useTheme();
+  return {
+    placeholderTextColor: colors.secondaryText,
+    cursorColor: colors.accent,
+    keyboardAppearance: isDark ? 'dark' : 'light',
+  };
+}
+
+/**
+ * A labelled input with its error below it. Pass `defaultValue`, not `value`:
+ * a controlled input interrupts Hangul composition.
+ */
+export default function TextField({label, errorMessage, ...props}) {
+  const styles = useStyles();
+  const appearance = useInputAppearance();
+  const [isFocused, setFocused] = useState(false);
+  const hasError = Boolean(errorMessage);
+  return (
+    <View style={styles.field}>
+      <Text variant="captionLabel" color="secondaryText" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          hasError && styles.invalid,
+        ]}
+        {...appearance}
+        {...props}
+      />
+      {hasError && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  field: {gap: 6},
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    backgroundColor: getControlColor(theme),
+    color: theme.colors.text,
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: 16,
+  },
+  focused: {borderColor: theme.colors.accent},
+  invalid: {borderColor: theme.colors.danger},
+}));

@@ -1,0 +1,34 @@
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {StyleSheet, View} from 'react-native';
+import {ANIMATION_DURATION_MS, SHADOW} from '../../theme/tokens';
+import {useTheme} from '../context/theme';
+
+const THUMB_TRAVEL = 20;
+
+/** The picture of a switch. The row around it takes the touch and the role. */
+export default function Toggle({isOn}) {
+  const {colors} = useTheme();
+  const thumbStyle = useAnimatedStyle(() => {
+    const translateX = withTiming(isOn ? THUMB_TRAVEL : 0, {
+      duration: ANIMATION_DURATION_MS,
+    });
+    return {transform: [{translateX}]};
+  });
+  const backgroundColor = isOn ? colors.accent : `${colors.secondaryText}40`;
+  return (
+    <View style={[styles.track, {backgroundColor}]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {width: 51, height: 31, padding: 2, borderRadius: 16},
+  thumb: {
+    width: 27,
+    height: 27,
+    borderRadius: 14,
+    backgroundColor: '#FFFFFF',
+    boxShadow: SHADOW.page,
+  },
+});
