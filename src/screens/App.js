@@ -1,0 +1,79 @@
+import {useFonts} from 'expo-font';
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {AppState, StatusBar, StyleSheet} from 'react-native';
+import {SheetProvider} from 'react-native-actions-sheet';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import ErrorBoundary from '../components/common/error_boundary';
+import {useEnvironment, useStores} from '../components/context/stores';
+import {ThemeContext} from '../components/context/theme';
+import EngineView from '../components/engine/engine_view';
+import ExportDialogs from '../components/export/export_dialogs';
+import ImportDialogs from '../components/import/import_dialogs';
+import PdfExportDialogs from '../components/pdf_export/pdf_export_dialogs';
+import '../components/sheets/sheets';
+import ConflictDialog from '../components/sync/conflict_dialog';
+import {FONT_ASSETS} from '../theme/font_assets';
+import {THEMES} from '../theme/themes';
+import LaunchErrorScreen from './errors/LaunchError';
+import UnexpectedErrorScreen from './errors/UnexpectedError';
+import MainStack from './stacks/MainStack';
+
+function useAppStateUpdates(root) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      root.setAppActive(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [root]);
+}
+
+const AppContent = observer(function AppContent() {
+  const {launchErrorCode} = useStores();
+  const {splashScreen} = useEnvironment();
+
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
+
+  if (launchErrorCode) {
+    return <LaunchErrorScreen />;
+  }
+  return (
+    <ErrorBoundary FallbackComponent={UnexpectedErrorScreen}>
+      <SheetProvider>
+        <MainStack />
+        <ImportDialogs />
+        <ExportDialogs />
+        <PdfExportDialogs />
+        <ConflictDialog />
+      </SheetProvider>
+    </ErrorBoundary>
+  );
+});
+
+export default observer(function App() {
+  const root = useStores();
+  const theme = THEMES[root.settings.theme];
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const hasFontResult = areFontsLoaded || Boolean(fontError);
+  const hasLaunchResult = root.isReady || root.launchErrorCode !== null;
+  useAppStateUpdates(root);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ThemeContext value={theme}>
+          <StatusBar
+            barStyle={theme.isDark ? 'light-content' : 'dark-content'}
+          />
+          <EngineView />
+          {hasFontResult && hasLaunchResult && <AppContent />}
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+});
+
+const styles = StyleSheet.create({root: {flex: 1}});
