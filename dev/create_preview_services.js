@@ -1,0 +1,54 @@
+import {version} from '../package.json';
+import {createFakeCloudDrive} from './cloudDrive.fake';
+import FakeContextMenu from './contextMenu.fake';
+import {createFakeDocumentPicker} from './documentPicker.fake';
+import {downloadFile} from './download_file';
+import {createFakeEngineHost} from './engineHost.fake';
+import {createFakeFileSystem} from './fileSystem.fake';
+import {createFakeIncomingFiles} from './incomingFiles.fake';
+import {createFakeKeyValueStore} from './keyValueStore.fake';
+import {createFakeNetworkMonitor} from './networkMonitor.fake';
+import {createFakePdfRasterizer} from './pdfRasterizer.fake';
+import {openIndexedDbFileStore} from './storage/indexed_db_file_store';
+import FakeStylusInput from './stylusInput.fake';
+import {fakeToast} from './toast.fake';
+import {createFakeZipArchive} from './zipArchive.fake';
+
+async function openFileSystem(databaseName) {
+  return createFakeFileSystem(await openIndexedDbFileStore(databaseName));
+}
+
+/** Each `deviceName` has its own storage. All of them share one cloud drive. */
+export async function createPreviewServices({deviceName, languageCode}) {
+  const [fileSystem, driveFileSystem] = await Promise.all([
+    openFileSystem(`galpi-device-${deviceName}`),
+    openFileSystem('galpi-drive'),
+  ]);
+  const networkMonitor = createFakeNetworkMonitor();
+  return {
+    fileSystem,
+    networkMonitor,
+    keyValueStore: createFakeKeyValueStore(`${deviceName}/`),
+    zipArchive: createFakeZipArchive(fileSystem),
+    documentPicker: createFakeDocumentPicker(fileSystem),
+    shareSheet: {shareFile: file => downloadFile(fileSystem, file)},
+    incomingFiles: createFakeIncomingFiles(),
+    cloudDrive: createFakeCloudDrive({
+      driveFileSystem,
+      fileSystem,
+      networkMonitor,
+    }),
+    pdfRasterizer: createFakePdfRasterizer(fileSystem),
+    clipboard: {setText: text => navigator.clipboard.writeText(text)},
+    toast: fakeToast,
+    splashScreen: {hide: () => {}},
+    device: {
+      languageCode,
+      appVersion: version,
+      createUuid: () => crypto.randomUUID(),
+    },
+    ContextMenu: FakeContextMenu,
+    EngineHost: createFakeEngineHost(fileSystem),
+    StylusInput: FakeStylusInput,
+  };
+}

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, user-scalable=no" />
+    <link rel="icon" href="data:," />
+    <title>Galpi</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      #root {
+        display: flex;
+      }
+      /* Browser defaults that a tablet does not have. */
+      body {
+        overflow: hidden;
+        user-select: none;
+        word-break: keep-all;
+        -webkit-font-smoothing: antialiased;
+      }
+      input,
+      [tabindex='-1'] {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
