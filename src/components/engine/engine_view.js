@@ -1,0 +1,31 @@
+import {useEffect, useSyncExternalStore} from 'react';
+import {useEnvironment} from '../context/stores';
+
+// Leaves the processor to the first screen.
+const WARM_UP_DELAY_MS = 500;
+
+/** Mounts the engine's host, and a new one whenever EngineClient restarts it. */
+export default function EngineView() {
+  const {EngineHost, engineClient} = useEnvironment();
+  const connection = useSyncExternalStore(
+    engineClient.subscribe,
+    engineClient.getConnection,
+  );
+
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      // The request that needs the engine reports the same failure to the user.
+      engineClient.sendRequest('warmUp', {format: 'hwp'}).catch(() => {});
+    }, WARM_UP_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [engineClient]);
+
+  return (
+    <EngineHost
+      key={connection.key}
+      ref={connection.setHost}
+      onMessage={connection.handleMessage}
+      onTerminate={connection.handleTermination}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {AppError, ErrorCode} from './errors';
+
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_SIZE_BYTES = 200 * MEGABYTE;
+
+/** All streams of an HWP or HWPX file. More would exhaust a tablet's memory. */
+export const MAX_DECOMPRESSED_SIZE_BYTES = 512 * MEGABYTE;
+
+/** Budget books, the longest documents in use, have a few thousand pages. */
+export const MAX_PAGE_COUNT = 20000;
+
+/** The range of ISO 32000-1, annex C. The maximum is 200 inches. */
+export const MIN_PAGE_DIMENSION_POINTS = 3;
+export const MAX_PAGE_DIMENSION_POINTS = 14400;
+
+/** Deeper outline entries are listed at MAX_OUTLINE_LEVEL, up to MAX_OUTLINE_DEPTH. */
+export const MAX_OUTLINE_LEVEL = 6;
+export const MAX_OUTLINE_DEPTH = 32;
+export const MAX_OUTLINE_ENTRY_COUNT = 20000;
+
+/** iOS refuses a larger canvas. */
+export const MAX_IMAGE_PIXEL_COUNT = 4096 * 4096;
+
+/** The slowest known real document takes three minutes on a desktop. */
+export const PARSE_TIMEOUT_MS = 10 * 60 * 1000;
+
+/** Any other engine request. The slowest pages take a few seconds. */
+export const REQUEST_TIMEOUT_MS = 60 * 1000;
+
+/** Throws DOCUMENT_TOO_COMPLEX when `value` exceeds `limit`. */
+export function assertWithinLimit(name, value, limit) {
+  if (value > limit) {
+    throw new AppError(
+      ErrorCode.DOCUMENT_TOO_COMPLEX,
+      `${name} ${value} exceeds the limit of ${limit}`,
+    );
+  }
+}
