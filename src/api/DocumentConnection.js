@@ -1,0 +1,105 @@
+import noop from 'lodash/noop';
+import {createCancellation, throwIfAborted} from '../utils/errors';
+import {rejectOnAbort} from '../utils/engine/timing';
+import RenderQueue from './RenderQueue';
+
+/** The connections that share each PageRenderer, and so one engine. */
+const connectionsByRenderer = new WeakMap();
+
+function getConnections(pageRenderer) {
+  if (!connectionsByRenderer.has(pageRenderer)) {
+    connectionsByRenderer.set(pageRenderer, new Set());
+  }
+  return connectionsByRenderer.get(pageRenderer);
+}
+
+/**
+ * A session's access to the renderer. It opens the document for the first task
+ * and queues the tasks. The engine is synchronous, so a background connection
+ * does no work while a foreground one exists.
+ */
+export default class DocumentConnection {
+  queue = new RenderQueue();
+  abortController = new AbortController();
+  opening = null;
+  isClosed = false;
+
+  constructor(pageRenderer, {path, contentHash, password, isBackground}) {
+    this.pageRenderer = pageRenderer;
+    this.source = {path, contentHash, password};
+    this.isBackground = Boolean(isBackground);
+    this.closed = new Promise(resolve => {
+      this.resolveClosed = resolve;
+    });
+    this.connections = getConnections(pageRenderer).add(this);
+    if (!isBackground) {
+      this.interruptBackgroundWork();
+    }
+  }
+
+  /** Queues `run(openDocument)`. RenderQueue.enqueue describes the options. */
+  async runTask({run, ...request}) {
+    throwIfAborted(request.signal);
+    const {queue, abortController} = this;
+    const openDocument = await rejectOnAbort(this.open(), request.signal);
+    throwIfAborted(abortController.signal);
+    return queue.enqueue({...request, run: () => run(openDocument)});
+  }
+
+  /** Opens the document once. After a failure, the next call tries again. */
+  async open() {
+    if (this.isClosed) {
+      throw createCancellation();
+    }
+    const {signal} = this.abortController;
+    this.opening ??= this.openWhenAllowed(signal);
+    const {opening} = this;
+    try {
+      return await rejectOnAbort(opening, signal);
+    } catch (error) {
+      if (this.opening === opening) {
+        this.opening = null;
+      }
+      throw error;
+    }
+  }
+
+  async close() {
+    this.isClosed = true;
+    await this.releaseDocument();
+    this.connections.delete(this);
+    this.resolveClosed();
+  }
+
+  async openWhenAllowed(signal) {
+    while (this.isBackground && this.findForegroundConnection()) {
+      await rejectOnAbort(this.findForegroundConnection().closed, signal);
+    }
+    const {path, contentHash, password} = this.source;
+    return this.pageRenderer.open(path, password, {contentHash, signal});
+  }
+
+  findForegroundConnection() {
+    return [...this.connections].find(({isBackground}) => !isBackground);
+  }
+
+  interruptBackgroundWork() {
+    [...this.connections]
+      .filter(({isBackground}) => isBackground)
+      .forEach(connection => connection.releaseDocument());
+  }
+
+  /** Cancels all work and closes the document. A later task opens it again. */
+  async releaseDocument() {
+    const {queue, abortController, opening} = this;
+    this.queue = new RenderQueue();
+    this.abortController = new AbortController();
+    this.opening = null;
+    abortController.abort();
+    await Promise.all([
+      queue.cancelAll(),
+      // The tasks have already reported a failed or cancelled open.
+      opening?.then(openDocument => openDocument.close()).catch(noop),
+    ]);
+  }
+}

@@ -1,0 +1,223 @@
+import noop from 'lodash/noop';
+import {DARK_PAGE_COLOR_MATRIX} from '../theme/page_colors';
+import {throwIfAborted} from '../utils/errors';
+import {
+  chooseContents,
+  isCompleteOutline,
+} from '../utils/outline/choose_contents';
+import {detectHeadings} from '../utils/outline/detect_headings';
+import {rejectOnAbort} from '../utils/engine/timing';
+import DocumentConnection from './DocumentConnection';
+import {RenderPriority} from './RenderQueue';
+import {getDataName, getImageName, PAGE_SIZES_KEY} from './cache_names';
+
+/** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
+const TEXT_BATCH_PAGE_COUNT = 8;
+
+/**
+ * Everything that is derived from one document. Each request is answered from
+ * the cache when possible; only a miss opens the document and joins the queue.
+ * With a password, images go to a private cache and no data reaches the disk.
+ */
+export default class DocumentSession {
+  results = new Map();
+  closing = null;
+
+  /** @param {{path, contentHash, password?, isBackground?}} options */
+  constructor({pageRenderer, tileCache}, options) {
+    this.tileCache = tileCache;
+    this.contentHash = options.contentHash;
+    this.isPrivate = Boolean(options.password);
+    this.imageCache = this.isPrivate
+      ? tileCache.createPrivateCache()
+      : tileCache.images;
+    this.connection = new DocumentConnection(pageRenderer, options);
+  }
+
+  getPageSizes() {
+    return this.getDocumentValue(PAGE_SIZES_KEY, async () => {
+      const {pageSizes} = await this.connection.open();
+      return pageSizes;
+    });
+  }
+
+  /** Starts parsing, so that the first page that is not cached appears sooner. */
+  preload() {
+    this.connection.open().catch(noop);
+  }
+
+  /** Resolves to the URI of a page, or of `region` in pixels of the scaled page. */
+  async requestImage({pageIndex, scale, region, isDark, priority, signal}) {
+    throwIfAborted(signal);
+    const name = getImageName(this.contentHash, {
+      pageIndex,
+      scale,
+      region,
+      isDark,
+    });
+    const cachedUri = await this.imageCache.getImageUri(name);
+    if (cachedUri) {
+      return cachedUri;
+    }
+    const colorMatrix = isDark ? DARK_PAGE_COLOR_MATRIX : null;
+    const run = openDocument =>
+      this.imageCache.writeImage(name, outputPath =>
+        openDocument.renderPage(pageIndex, scale, {
+          region,
+          colorMatrix,
+          outputPath,
+        }),
+      );
+    return this.connection.runTask({key: name, priority, signal, run});
+  }
+
+  getTextLayer(pageIndex) {
+    return this.getPageValue(`text-layer-${pageIndex}`, openDocument =>
+      openDocument.getTextLayer(pageIndex),
+    );
+  }
+
+  getLinks(pageIndex) {
+    return this.getPageValue(`links-${pageIndex}`, openDocument =>
+      openDocument.getLinks(pageIndex),
+    );
+  }
+
+  /**
+   * Resolves to the text of every page, and reports it in page order to
+   * `onPageTexts(firstPageIndex, texts)`. A call after an aborted one reuses the
+   * batches that were already extracted.
+   */
+  async readPageTexts({signal, onPageTexts = noop} = {}) {
+    const cachedTexts = await rejectOnAbort(
+      this.runOnce('read-text', () => this.readData('text')),
+      signal,
+    );
+    if (cachedTexts) {
+      onPageTexts(0, cachedTexts);
+      return cachedTexts;
+    }
+    const pageCount = (await rejectOnAbort(this.getPageSizes(), signal)).length;
+    const texts = [];
+    for (let index = 0; index < pageCount; index += TEXT_BATCH_PAGE_COUNT) {
+      throwIfAborted(signal);
+      const count = Math.min(TEXT_BATCH_PAGE_COUNT, pageCount - index);
+      const batch = await rejectOnAbort(
+        this.extractTexts(index, count),
+        signal,
+      );
+      texts.push(...batch);
+      onPageTexts(index, batch);
+    }
+    await this.runOnce('write-text', () => this.writeData('text', texts));
+    return texts;
+  }
+
+  /** Resolves to the outline, or else to the headings that the author typed. */
+  getContents() {
+    return this.getDocumentValue('contents', async () => {
+      const {pageCount, hasStyledLines} = await this.connection.open();
+      const outline = await this.runTextTask('outline', openDocument =>
+        openDocument.getOutline(),
+      );
+      if (!hasStyledLines || isCompleteOutline(outline, pageCount)) {
+        return outline;
+      }
+      const pages = await this.extractStyledLines(pageCount);
+      return chooseContents(outline, detectHeadings(pages));
+    });
+  }
+
+  getFontSubstitutions() {
+    return this.getDocumentValue('fonts', () =>
+      this.runTextTask('fonts', openDocument =>
+        openDocument.getFontSubstitutions(),
+      ),
+    );
+  }
+
+  /** Rejects the pending requests with CANCELLED and releases the document. */
+  close() {
+    this.closing ??= this.connection.close().then(() => this.releaseCache());
+    return this.closing;
+  }
+
+  async releaseCache() {
+    this.results.clear();
+    if (this.isPrivate) {
+      await this.tileCache.removePrivateCache(this.imageCache);
+    } else if (!this.connection.isBackground) {
+      await this.tileCache.evictFiles();
+    }
+  }
+
+  extractTexts(firstPageIndex, count) {
+    const key = `text-${firstPageIndex}`;
+    return this.runOnce(key, () =>
+      this.runTextTask(key, openDocument =>
+        openDocument.getPageTexts(firstPageIndex, count),
+      ),
+    );
+  }
+
+  async extractStyledLines(pageCount) {
+    const pages = [];
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+      pages.push(
+        await this.runTextTask(`lines-${pageIndex}`, openDocument =>
+          openDocument.getStyledLines(pageIndex),
+        ),
+      );
+    }
+    return pages;
+  }
+
+  runTextTask(key, run) {
+    return this.connection.runTask({key, priority: RenderPriority.TEXT, run});
+  }
+
+  /** A touch or a search highlight waits for these, so they rank with tiles. */
+  getPageValue(key, run) {
+    const priority = RenderPriority.VISIBLE_TILE;
+    return this.getCachedValue(key, () =>
+      this.connection.runTask({key, priority, run}),
+    );
+  }
+
+  getDocumentValue(key, compute) {
+    return this.runOnce(key, () => this.getCachedValue(key, compute));
+  }
+
+  async getCachedValue(key, compute) {
+    const cachedValue = await this.readData(key);
+    if (cachedValue) {
+      return cachedValue;
+    }
+    const value = await compute();
+    await this.writeData(key, value);
+    return value;
+  }
+
+  /** Keeps the result for the life of the session. A failure is not kept. */
+  runOnce(key, compute) {
+    if (!this.results.has(key)) {
+      const result = compute();
+      this.results.set(key, result);
+      result.catch(() => this.results.delete(key));
+    }
+    return this.results.get(key);
+  }
+
+  async readData(key) {
+    return this.isPrivate
+      ? null
+      : this.tileCache.data.readJson(getDataName(this.contentHash, key));
+  }
+
+  async writeData(key, value) {
+    if (!this.isPrivate) {
+      const name = getDataName(this.contentHash, key);
+      await this.tileCache.data.writeJson(name, value);
+    }
+  }
+}
