@@ -1,0 +1,86 @@
+/** A sharper turn is a corner, as in ㄱ or ㄹ, and is not rounded off. */
+const MIN_CORNER_ANGLE = (70 * Math.PI) / 180;
+
+/** How far an edge may stray from its curve, in page points: 0.5 px at 400%. */
+const CURVE_TOLERANCE = 0.03;
+
+/** Bounds the work for one turn, whatever the page size and stroke width. */
+const MAX_STEPS_PER_TURN = 16;
+
+/** Keeps each step below the right angle at which perfect-freehand adds a cap. */
+const MAX_STEP_ANGLE = Math.PI / 6;
+
+/** Returns `angle` in the range from -π to π. */
+function normalizeAngle(angle) {
+  return angle - 2 * Math.PI * Math.round(angle / (2 * Math.PI));
+}
+
+/** Each vertex has the length and angle of the segment that ends there. */
+function getVertices(points, pageSize) {
+  const vertices = [];
+  let previous = null;
+  for (const point of points) {
+    const x = point.x * pageSize.width;
+    const y = point.y * pageSize.height;
+    const dx = previous ? x - previous.x : 0;
+    const dy = previous ? y - previous.y : 0;
+    const length = Math.sqrt(dx * dx + dy * dy);
+    if (!previous || length > 0) {
+      const angle = Math.atan2(dy, dx);
+      previous = {x, y, pressure: point.pressure, length, angle};
+      vertices.push(previous);
+    }
+  }
+  return vertices;
+}
+
+/**
+ * Appends the turn at `vertex` as a quadratic curve that starts `reach` before
+ * it and ends `reach` after it. A corner has no reach: only its angle changes.
+ */
+function appendTurn(centerLine, vertex, next, radius) {
+  const {x, y, pressure, angle} = vertex;
+  const turn = normalizeAngle(next.angle - angle);
+  const turnSize = Math.abs(turn);
+  const reach =
+    turnSize < MIN_CORNER_ANGLE ? Math.min(vertex.length, next.length) / 2 : 0;
+  const sagitta = ((2 * reach + radius * turnSize) * turnSize) / 8;
+  const neededStepCount = Math.ceil(
+    Math.max(Math.sqrt(sagitta / CURVE_TOLERANCE), turnSize / MAX_STEP_ANGLE),
+  );
+  if (neededStepCount <= 1) {
+    centerLine.push({x, y, pressure, angle: angle + turn / 2});
+    return;
+  }
+  const stepCount = Math.min(neededStepCount, MAX_STEPS_PER_TURN);
+  for (let step = 0; step <= stepCount; step++) {
+    const progress = step / stepCount;
+    const before = reach * (1 - progress) * (1 - progress);
+    const after = reach * progress * progress;
+    centerLine.push({
+      x: x - before * Math.cos(angle) + after * Math.cos(next.angle),
+      y: y - before * Math.sin(angle) + after * Math.sin(next.angle),
+      pressure,
+      angle: angle + turn * progress,
+    });
+  }
+}
+
+/**
+ * Returns the smooth curve along a stroke, as `{x, y, pressure, angle}` in page
+ * points. It keeps both end points and every corner. perfect-freehand's own
+ * `getStrokePoints` lags behind the pen and skips the start of a stroke, which
+ * deforms strokes as short as those of Hangul.
+ */
+export function getCenterLine({points, width}, pageSize) {
+  const vertices = getVertices(points, pageSize);
+  if (vertices.length < 2) {
+    return vertices;
+  }
+  const centerLine = [{...vertices[0], angle: vertices[1].angle}];
+  for (let index = 1; index < vertices.length - 1; index++) {
+    appendTurn(centerLine, vertices[index], vertices[index + 1], width / 2);
+  }
+  centerLine.push(vertices[vertices.length - 1]);
+  return centerLine;
+}
