@@ -59,9 +59,11 @@ export default class CacheDirectory {
 
   /** Never rejects: the caller has the value, and can compute it again. */
   async writeJson(name, value) {
-    await this.writeFile(name, path =>
-      this.fileSystem.writeText(path, JSON.stringify(value)),
-    ).catch(noop);
+    await this.writeFile(name, async temporaryPath => {
+      await this.fileSystem.writeText(temporaryPath, JSON.stringify(value));
+      // An unreadable file may still have the name.
+      await this.fileSystem.remove(this.getPath(name));
+    }).catch(noop);
   }
 
   async removeFiles(namePrefix) {

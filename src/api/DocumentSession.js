@@ -48,7 +48,6 @@ export default class DocumentSession {
 
   /** Resolves to the URI of a page, or of `region` in pixels of the scaled page. */
   async requestImage({pageIndex, scale, region, isDark, priority, signal}) {
-    throwIfAborted(signal);
     const name = getImageName(this.contentHash, {
       pageIndex,
       scale,
@@ -56,6 +55,7 @@ export default class DocumentSession {
       isDark,
     });
     const cachedUri = await this.imageCache.getImageUri(name);
+    throwIfAborted(signal);
     if (cachedUri) {
       return cachedUri;
     }
