@@ -1,0 +1,73 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SheetId} from '../../stores/enums/sheets';
+import {ANIMATION_DURATION_MS, RADIUS, SHADOW} from '../../theme/tokens';
+import Button from '../common/button';
+import Icon from '../common/icon';
+import IconButton from '../common/icon_button';
+import Text from '../common/text';
+import {createThemedStyles} from '../context/theme';
+
+const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
+
+function FontNote({reader}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {isVisible, substitutions, dismiss} = reader.fontNote;
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View style={[styles.container, {marginBottom: insets.bottom}]}>
+      <Animated.View role="status" entering={ENTERING} style={styles.note}>
+        <Icon name="font" size={18} color="secondaryText" />
+        <Text variant="caption" style={styles.message}>
+          {t('navigation.fonts.note')}
+        </Text>
+        <Button
+          variant="link"
+          title={t('navigation.fonts.details')}
+          onPress={() =>
+            SheetManager.show(SheetId.FONT_LIST, {payload: {substitutions}})
+          }
+        />
+        <IconButton
+          icon="close"
+          color="secondaryText"
+          label={t('navigation.fonts.dismiss')}
+          onPress={dismiss}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    position: 'absolute',
+    left: 24,
+    right: 24,
+    bottom: 20,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
+  note: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.elevatedSurface,
+    boxShadow: SHADOW.floating,
+  },
+  message: {flexShrink: 1, marginLeft: 8, marginRight: 4, fontSize: 14},
+}));
+
+export default observer(FontNote);

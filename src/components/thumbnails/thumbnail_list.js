@@ -1,0 +1,30 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {useCallback} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ThumbnailCell from '../cells/thumbnail';
+import {useVisibleIndex} from '../common/use_visible_index';
+
+function ThumbnailList({reader, pageIndexes, onSelect}) {
+  const insets = useSafeAreaInsets();
+  const listProps = useVisibleIndex(
+    pageIndexes.indexOf(reader.currentPageIndex),
+  );
+  const renderItem = useCallback(
+    ({item}) => (
+      <ThumbnailCell reader={reader} pageIndex={item} onSelect={onSelect} />
+    ),
+    [reader, onSelect],
+  );
+  return (
+    <FlashList
+      {...listProps}
+      data={pageIndexes}
+      keyExtractor={String}
+      renderItem={renderItem}
+      contentContainerStyle={{paddingBottom: insets.bottom}}
+    />
+  );
+}
+
+export default observer(ThumbnailList);
