@@ -1,0 +1,132 @@
+import noop from 'lodash/noop';
+import {AppError, ErrorCode} from '../utils/errors';
+import {parseDocumentRecord} from '../utils/library/document_record';
+import {withStagingDirectory} from './staging_directory';
+
+const KEY_PREFIX = 'document/';
+
+// The record as imported, from which a lost or damaged record is restored.
+const RECORD_FILE_NAME = 'record.json';
+
+// Replaces a record while its directory moves. If the app is killed meanwhile,
+// the next launch keeps the document exactly when its directory is in place.
+const PENDING_MARKER = 'pending';
+
+/**
+ * A document is a directory with its original and annotations, and a record in
+ * the key-value store, which lists it in the Library.
+ */
+export default class DocumentStorage {
+  constructor(environment) {
+    this.environment = environment;
+  }
+
+  /** @returns {Promise<{records: object[], restoredRecords: object[]}>} */
+  async loadRecords() {
+    const {keyValueStore} = this.environment;
+    const allKeys = await keyValueStore.getAllKeys();
+    const keys = allKeys.filter(key => key.startsWith(KEY_PREFIX));
+    const records = [];
+    // Without any record, the whole key-value store may have been lost.
+    const unlistedIds = keys.length === 0 ? await this.#listDirectoryIds() : [];
+    for (const [key, json] of await keyValueStore.multiGet(keys)) {
+      const record = parseDocumentRecord(json);
+      if (record) {
+        records.push(record);
+      } else {
+        unlistedIds.push(key.slice(KEY_PREFIX.length));
+      }
+    }
+    // A record that cannot be restored now is tried again at the next launch.
+    const results = await Promise.allSettled(
+      unlistedIds.map(id => this.#restoreRecord(id)),
+    );
+    const restoredRecords = results.map(({value}) => value).filter(Boolean);
+    return {records, restoredRecords};
+  }
+
+  writeRecord(record) {
+    return this.#writeValue(record.id, JSON.stringify(record));
+  }
+
+  /** Moves the staged `originalPath`. A failure leaves nothing of the document. */
+  async addDocument({record, originalPath, version}) {
+    const {annotationStorage, fileSystem} = this.environment;
+    await withStagingDirectory(this.environment, async stagedDirectory => {
+      await fileSystem.moveFile(
+        originalPath,
+        `${stagedDirectory}/original.${record.format}`,
+      );
+      await fileSystem.writeText(
+        `${stagedDirectory}/${RECORD_FILE_NAME}`,
+        JSON.stringify(record),
+      );
+      await annotationStorage.writeVersion(stagedDirectory, version);
+      await this.#commitDirectory(stagedDirectory, record);
+    });
+  }
+
+  async removeDocument(id) {
+    const {fileSystem, keyValueStore, paths} = this.environment;
+    const directory = paths.getDocumentDirectory(id);
+    const stagedDirectory = `${paths.stagingDirectory}/${id}`;
+    // Deleting must work on full storage, where the marker cannot be written.
+    await this.#writeValue(id, PENDING_MARKER).catch(noop);
+    if (await fileSystem.exists(directory)) {
+      await fileSystem.moveFile(directory, stagedDirectory);
+    }
+    // The move has deleted the document. The next launch repeats these steps.
+    await fileSystem.remove(stagedDirectory).catch(noop);
+    await keyValueStore.removeItem(KEY_PREFIX + id).catch(noop);
+  }
+
+  async #commitDirectory(stagedDirectory, record) {
+    const {fileSystem, keyValueStore, paths} = this.environment;
+    const directory = paths.getDocumentDirectory(record.id);
+    let isMoved = false;
+    try {
+      await this.#writeValue(record.id, PENDING_MARKER);
+      await fileSystem.moveFile(stagedDirectory, directory);
+      isMoved = true;
+      await this.writeRecord(record);
+    } catch (error) {
+      if (isMoved) {
+        await fileSystem.moveFile(directory, stagedDirectory);
+      }
+      await keyValueStore.removeItem(KEY_PREFIX + record.id);
+      throw error;
+    }
+  }
+
+  /** Never removes a directory: it may hold the only copy of annotations. */
+  async #restoreRecord(id) {
+    const {fileSystem, keyValueStore, paths} = this.environment;
+    const directory = paths.getDocumentDirectory(id);
+    if (!(await fileSystem.exists(directory))) {
+      await keyValueStore.removeItem(KEY_PREFIX + id);
+      return null;
+    }
+    const json = await fileSystem.readText(`${directory}/${RECORD_FILE_NAME}`);
+    await this.#writeValue(id, json).catch(noop);
+    return parseDocumentRecord(json);
+  }
+
+  async #listDirectoryIds() {
+    const {fileSystem, paths} = this.environment;
+    const entries = await fileSystem.listDirectory(paths.documentsDirectory);
+    return entries.map(entry => entry.name);
+  }
+
+  async #writeValue(id, value) {
+    try {
+      await this.environment.keyValueStore.setItem(KEY_PREFIX + id, value);
+    } catch (error) {
+      // AsyncStorage has no error codes, only SQLite's or Foundation's text.
+      const isFull = /disk is full|no space left/i.test(error.message);
+      throw new AppError(
+        isFull ? ErrorCode.STORAGE_FULL : ErrorCode.IO_FAILED,
+        `The record of document ${id} was not written: ${error.message}`,
+      );
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import {AppError, ErrorCode} from '../utils/errors';
+
+// On Android the receiving app reads a shared file after the share sheet has
+// closed. A mail draft can do so hours later.
+const SHARED_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+/** Removes the staged copies that no other app still reads. */
+export async function removeExpiredExports({fileSystem, paths}) {
+  await fileSystem.createDirectory(paths.exportDirectory);
+  const entries = await fileSystem.listDirectory(paths.exportDirectory);
+  await Promise.all(
+    entries
+      .filter(
+        entry => Date.now() - entry.modifiedAtMs > SHARED_FILE_LIFETIME_MS,
+      )
+      .map(entry => fileSystem.remove(entry.path)),
+  );
+}
+
+export async function assertOriginalUnchanged({fileSystem}, document) {
+  const contentHash = await fileSystem.hashFile(document.originalPath);
+  if (contentHash !== document.contentHash) {
+    throw new AppError(
+      ErrorCode.HASH_MISMATCH,
+      `contentHash is ${contentHash}: expected ${document.contentHash}`,
+    );
+  }
+}

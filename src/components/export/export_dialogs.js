@@ -1,0 +1,41 @@
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SheetManager} from 'react-native-actions-sheet';
+import {SheetId} from '../../stores/enums/sheets';
+import {useStores} from '../context/stores';
+import FileFailureDialog from '../library/file_failure_dialog';
+import FileProgressDialog from '../library/file_progress_dialog';
+import {useDelayedFlag} from '../library/use_delayed_flag';
+
+export default observer(function ExportDialogs() {
+  const {t} = useTranslation();
+  const {exporter} = useStores();
+  const {prompt, task, failure} = exporter;
+  const isProgressVisible = useDelayedFlag(task !== null);
+
+  useEffect(() => {
+    if (prompt) {
+      // It resolves once the sheet has closed.
+      SheetManager.show(SheetId.EXPORT, {payload: prompt}).then(
+        exporter.answerPrompt,
+      );
+    }
+  }, [exporter, prompt]);
+
+  if (isProgressVisible) {
+    return (
+      <FileProgressDialog
+        title={t('library.export.progress')}
+        fileName={task.fileName}
+        progress={task.progress}
+        onCancel={exporter.cancelExport}
+      />
+    );
+  }
+  return (
+    failure && (
+      <FileFailureDialog {...failure} onClose={exporter.dismissFailure} />
+    )
+  );
+});

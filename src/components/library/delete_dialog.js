@@ -1,0 +1,45 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import Dialog from '../common/dialog';
+import Text from '../common/text';
+import {useStores} from '../context/stores';
+import DocumentCover from './document_cover';
+import FileRow from './file_row';
+import {useDialogAction} from './use_dialog_action';
+
+export default observer(function DeleteDialog({document, onClose}) {
+  const {t} = useTranslation();
+  const {library, settings} = useStores();
+  const {runAction, isRunning, errorMessage} = useDialogAction(
+    () => library.deleteDocument(document.id),
+    onClose,
+  );
+  const messageKey = settings.syncEnabled
+    ? 'library.delete.syncedMessage'
+    : 'library.delete.message';
+  return (
+    <Dialog
+      title={t('library.delete.title')}
+      message={t(messageKey)}
+      onClose={onClose}
+      actions={[
+        {title: t('common.cancel'), variant: 'secondary', onPress: onClose},
+        {
+          title: t('library.menu.delete'),
+          variant: 'danger',
+          disabled: isRunning,
+          onPress: runAction,
+        },
+      ]}>
+      <FileRow
+        leading={<DocumentCover document={document} isSmall />}
+        fileName={document.title}
+      />
+      {errorMessage && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
+      )}
+    </Dialog>
+  );
+});

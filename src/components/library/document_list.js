@@ -1,0 +1,87 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {getGridLayout} from '../../utils/library/grid_layout';
+import DocumentCard from '../cells/document_card';
+import DocumentRow from '../cells/document_row';
+import DownloadCell from '../cells/download';
+import {useStores} from '../context/stores';
+import {createThemedStyles} from '../context/theme';
+
+// FlashList would otherwise follow a document that the sort moves away.
+const FIXED_SCROLL_OFFSET = {disabled: true};
+
+const isDownload = item => 'progress' in item;
+const getItemType = item => (isDownload(item) ? 'download' : 'document');
+const getItemKey = item =>
+  isDownload(item) ? `download-${item.documentId}` : item.id;
+
+/** Returns a ref for the list, which scrolls to each imported document. */
+function useImportScrolling(items) {
+  const listRef = useRef(null);
+  const {lastImportedId} = useStores().importer;
+  const initialIdRef = useRef(lastImportedId);
+  const scrollToDocument = useEffectEvent(documentId => {
+    const item = items.find(({id}) => id === documentId);
+    listRef.current.scrollToItem({item, viewPosition: 0.5});
+  });
+
+  useEffect(() => {
+    if (lastImportedId !== initialIdRef.current) {
+      scrollToDocument(lastImportedId);
+    }
+  }, [lastImportedId]);
+
+  return listRef;
+}
+
+/** `items` are Documents and the downloads of the Sync store. */
+export default observer(function DocumentList({items, isGrid, onOpenDialog}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {columnCount, margin, gap} = getGridLayout(useWindowDimensions().width);
+  const listRef = useImportScrolling(items);
+  const DocumentCell = isGrid ? DocumentCard : DocumentRow;
+  const cellStyle = [
+    isGrid ? styles.card : styles.row,
+    {marginHorizontal: gap / 2},
+  ];
+
+  const renderItem = ({item}) => (
+    <View style={cellStyle}>
+      {isDownload(item) ? (
+        <DownloadCell progress={item.progress} isRow={!isGrid} />
+      ) : (
+        <DocumentCell document={item} onOpenDialog={onOpenDialog} />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      numColumns={isGrid ? columnCount : 1}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: margin - gap / 2,
+        paddingBottom: insets.bottom + margin,
+      }}
+    />
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {paddingTop: 8, paddingBottom: 20},
+  row: {
+    paddingVertical: 10,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import Dialog from '../common/dialog';
+import Icon from '../common/icon';
+import FileRow from './file_row';
+
+export function FailedFileRow({fileName}) {
+  return (
+    <FileRow
+      leading={<Icon name="documentError" color="danger" />}
+      fileName={fileName}
+    />
+  );
+}
+
+/** Says why one file was not imported or exported, and what to do next. */
+export default function FileFailureDialog({fileName, errorCode, onClose}) {
+  const {t} = useTranslation();
+  return (
+    <Dialog
+      title={t(`errors.${errorCode}.title`)}
+      message={t(`errors.${errorCode}.hint`)}
+      actions={[{title: t('common.ok'), onPress: onClose}]}
+      onClose={onClose}>
+      {fileName !== '' && <FailedFileRow fileName={fileName} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,19 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {getReadingProgress} from '../../utils/library/document_list';
+import ProgressBar from '../common/progress_bar';
+
+/** Its own observer, so that turning a page does not render the whole cell. */
+export default observer(function ReadingProgress({document, style}) {
+  const {t} = useTranslation();
+  const progress = getReadingProgress(document);
+  return (
+    progress > 0 && (
+      <ProgressBar
+        progress={progress}
+        label={t('library.readingProgress')}
+        style={style}
+      />
+    )
+  );
+});

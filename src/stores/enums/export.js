@@ -1,0 +1,4 @@
+export const ExportDestination = Object.freeze({
+  FILES: 'files',
+  SHARE_SHEET: 'shareSheet',
+});
