@@ -1,0 +1,88 @@
+import {expect} from '@playwright/test';
+import {pressFingers} from './touch';
+
+/** The distance between the fingers at the wide end of a pinch. */
+const PINCH_MAX_SPAN = 300;
+
+export function getPageIndicator(app) {
+  return app.page.getByTestId('page-indicator');
+}
+
+export function getViewportBox(app) {
+  return app.page.getByTestId('viewport').boundingBox();
+}
+
+export async function submitPageNumber(app, text) {
+  await getPageIndicator(app).click();
+  await app.page.getByLabel(app.t('reader.goToPage.label')).fill(text);
+  await app.getButton('reader.goToPage.submit').click();
+}
+
+/** `pageNumber` starts at 1, as the user types it. */
+export async function goToPage(app, pageNumber) {
+  await submitPageNumber(app, String(pageNumber));
+  await app.waitForSharpPage(pageNumber - 1);
+}
+
+export async function selectOverflowAction(app, key) {
+  await app.getButton('reader.more').click();
+  await app.getMenuItem(key).click();
+}
+
+export async function selectTheme(app, themeName) {
+  await app.getButton('reader.theme').click();
+  await app.getMenuItem(`settings.themes.${themeName}`).click();
+}
+
+export function getZoom(app) {
+  return app.page.evaluate(() => window.galpi.root.reader.viewport.zoom);
+}
+
+/** Waits until every page in view shows all of its visible tiles. */
+export async function waitForSharpPages(app) {
+  await app.page.waitForFunction(() => {
+    const pageIndexes = window.galpi.root.reader.viewport.visiblePageIndexes;
+    const isSharp = pageIndex =>
+      document.querySelector(
+        `[data-testid="page-${pageIndex}"][aria-busy="false"]`,
+      );
+    return pageIndexes.length > 0 && pageIndexes.every(isSharp);
+  });
+}
+
+/** Sets an exact zoom, which a pinch cannot, around the viewport's middle. */
+export async function setZoom(app, zoom) {
+  await app.page.evaluate(
+    value => window.galpi.root.reader.viewport.setZoom(value),
+    zoom,
+  );
+  await waitForSharpPages(app);
+}
+
+/** Drags one finger between two window points. */
+export async function swipe(app, from, to) {
+  const fingers = await pressFingers(app.page, [from]);
+  await fingers.moveTo([to]);
+  await fingers.lift();
+}
+
+/** Changes the distance between two fingers around `center` by `scale`. */
+export async function pinch(app, {center, scale}) {
+  const previousZoom = await getZoom(app);
+  const getPoints = span => [
+    {x: center.x - span / 2, y: center.y},
+    {x: center.x + span / 2, y: center.y},
+  ];
+  const startSpan = PINCH_MAX_SPAN / Math.max(1, scale);
+  const fingers = await pressFingers(app.page, getPoints(startSpan));
+  await fingers.moveTo(getPoints(startSpan * scale));
+  await fingers.lift();
+  await expect.poll(() => getZoom(app)).not.toBe(previousZoom);
+  await waitForSharpPages(app);
+}
+
+/** Where a window point lies on a page, from 0 to 1 along each side. */
+export async function locateOnPage(app, pageIndex, {x, y}) {
+  const box = await app.getPage(pageIndex).boundingBox();
+  return {x: (x - box.x) / box.width, y: (y - box.y) / box.height};
+}

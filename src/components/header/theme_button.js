@@ -1,0 +1,33 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {THEME_NAMES} from '../../theme/themes';
+import {useStores} from '../context/stores';
+import ActionMenuButton from './action_menu_button';
+
+const THEME_ICONS = {
+  light: 'themeLight',
+  sepia: 'themeSepia',
+  dark: 'themeDark',
+};
+
+export function createThemeActions(settings, t) {
+  return THEME_NAMES.map(theme => ({
+    id: theme,
+    title: t(`settings.themes.${theme}`),
+    icon: THEME_ICONS[theme],
+    isChecked: settings.theme === theme,
+    run: () => settings.update({theme}),
+  }));
+}
+
+export default observer(function ThemeButton() {
+  const {t} = useTranslation();
+  const {settings} = useStores();
+  return (
+    <ActionMenuButton
+      icon="theme"
+      label={t('reader.theme')}
+      actions={createThemeActions(settings, t)}
+    />
+  );
+});

@@ -1,0 +1,76 @@
+import {useMemo} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
+import {createFingerDrawing} from './finger_drawing';
+import {createHorizontalPan, createTwoFingerPan} from './pan';
+import {createDoubleTap, createPinch} from './zoom';
+
+const TAP_MAX_DISTANCE = 12;
+
+function createTap(reader) {
+  return Gesture.Tap()
+    .maxDistance(TAP_MAX_DISTANCE)
+    .runOnJS(true)
+    .onStart(({x, y}) => reader.handleTap(x, y));
+}
+
+function createLongPress(reader) {
+  return Gesture.LongPress()
+    .runOnJS(true)
+    .onStart(({x, y}) => reader.handleLongPress(x, y));
+}
+
+/**
+ * Returns the gestures for four nested views, from the outside in: `viewport`,
+ * `scrollView`, `content` and `drawing`. While `isLocked`, all are off.
+ */
+export function useViewportGestures({
+  reader,
+  camera,
+  isLocked,
+  isFingerDrawing,
+}) {
+  const touchCenter = useSharedValue(null);
+  const anchor = useSharedValue(null);
+  const isStroking = useSharedValue(false);
+
+  return useMemo(() => {
+    const {setCamera} = reader.viewport;
+    const canRead = !isLocked && !isFingerDrawing;
+    const canDraw = !isLocked && isFingerDrawing;
+
+    const scrollView = Gesture.Native();
+    const drawing = createFingerDrawing(camera, reader.ink.handleInput, {
+      isStroking,
+    })
+      .enabled(canDraw)
+      .blocksExternalGesture(scrollView);
+    const content = createHorizontalPan(camera)
+      .enabled(canRead)
+      .simultaneousWithExternalGesture(scrollView);
+    const viewport = Gesture.Race(
+      Gesture.Simultaneous(
+        createPinch(camera, setCamera, {touchCenter, anchor})
+          .enabled(!isLocked)
+          .simultaneousWithExternalGesture(scrollView, content, drawing),
+        createTwoFingerPan(camera)
+          .enabled(canDraw)
+          .simultaneousWithExternalGesture(drawing),
+      ),
+      createLongPress(reader).enabled(canRead),
+      Gesture.Exclusive(
+        createDoubleTap(camera, setCamera).enabled(canRead),
+        createTap(reader).enabled(canRead),
+      ),
+    );
+    return {viewport, scrollView, content, drawing};
+  }, [
+    anchor,
+    camera,
+    isFingerDrawing,
+    isLocked,
+    isStroking,
+    reader,
+    touchCenter,
+  ]);
+}

@@ -1,0 +1,68 @@
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {THEMES} from '../../theme/themes';
+import {SHADOW} from '../../theme/tokens';
+import {createThemedStyles} from '../context/theme';
+import PageImage from './page_image';
+import PageLayers from './page_layers';
+import {PageFailure, PagePlaceholder} from './page_status';
+import PageText from './page_text';
+import PageTint from './page_tint';
+import {usePageImages} from './use_page_images';
+
+export default observer(function Page({reader, pageIndex}) {
+  const styles = useStyles();
+  const {session, viewport} = reader;
+  const {x, y, width, height} = viewport.getContentFrame(pageIndex);
+  const {images, handlers, isBlank, isSharp, errorCode, clearError} =
+    usePageImages(reader, pageIndex);
+  const pageProps = {reader, pageIndex};
+
+  // After a reopen from the cache, the parse waits until the page is shown.
+  useEffect(() => {
+    if (isSharp) {
+      session.preload();
+    }
+  }, [isSharp, session]);
+
+  return (
+    <View
+      testID={`page-${pageIndex}`}
+      aria-busy={!isSharp}
+      style={[styles.page, {left: x, top: y, width, height}]}>
+      {isBlank && !errorCode && <PagePlaceholder {...pageProps} />}
+      {images.map(({image, priority}) => (
+        <PageImage
+          key={image.key}
+          session={session}
+          image={image}
+          priority={priority}
+          pageWidth={width}
+          {...handlers}
+        />
+      ))}
+      <PageTint />
+      <PageText {...pageProps} />
+      <PageLayers {...pageProps} pageWidth={width} pageHeight={height} />
+      {errorCode && (
+        <PageFailure
+          {...pageProps}
+          errorCode={errorCode}
+          onRetry={clearError}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(theme => ({
+  page: {
+    position: 'absolute',
+    isolation: 'isolate',
+    // A sepia page is white under its tint, like its images.
+    backgroundColor: (theme.isDark ? theme : THEMES.light).colors
+      .pageBackground,
+    boxShadow: SHADOW.page,
+  },
+}));

@@ -1,0 +1,73 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Button from '../common/button';
+import EmptyState from '../common/empty_state';
+import Spinner from '../common/spinner';
+import Text from '../common/text';
+import {createThemedStyles} from '../context/theme';
+
+/** Centres `children` in the visible part of a page, at any zoom. */
+const VisibleArea = observer(function VisibleArea({
+  reader,
+  pageIndex,
+  ...props
+}) {
+  const styles = useStyles();
+  const region = reader.viewport.getPageRegion(pageIndex);
+  if (!region) {
+    return null;
+  }
+  const {x: left, y: top, width, height} = region;
+  return <View style={[styles.area, {left, top, width, height}]} {...props} />;
+});
+
+export function PagePlaceholder(props) {
+  const {t} = useTranslation();
+  const label = t('common.pageNumber', {number: props.pageIndex + 1});
+  return (
+    <VisibleArea testID="page-placeholder" aria-hidden {...props}>
+      <Spinner />
+      <Text variant="captionLabel" color="secondaryText">
+        {label}
+      </Text>
+    </VisibleArea>
+  );
+}
+
+export function PageFailure({errorCode, onRetry, ...props}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const hintKeys = [
+    `reader.pageFailed.${errorCode}`,
+    `errors.${errorCode}.hint`,
+  ];
+  return (
+    <View style={styles.cover}>
+      <VisibleArea {...props}>
+        <EmptyState
+          isCompact
+          icon="alert"
+          title={t('reader.pageFailed.title')}
+          message={t(hintKeys)}>
+          <Button icon="refresh" title={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+      </VisibleArea>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  area: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    overflow: 'hidden',
+  },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.pageBackground,
+  },
+}));

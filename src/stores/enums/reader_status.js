@@ -1,0 +1,6 @@
+export const ReaderStatus = Object.freeze({
+  OPENING: 'opening',
+  LOCKED: 'locked',
+  READY: 'ready',
+  FAILED: 'failed',
+});
