@@ -5,6 +5,9 @@ import {
   normalizeText,
 } from './normalization';
 
+/** The most matches that are listed for one document. */
+export const MAX_MATCH_COUNT = 1000;
+
 /**
  * Prepares page texts for any number of queries.
  *

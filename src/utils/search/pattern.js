@@ -53,14 +53,18 @@ function getGapSource(previousCharacter, character) {
     : SPACING_GAP;
 }
 
+export function normalizeQuery(query) {
+  return normalizeText(query.slice(0, MAX_QUERY_LENGTH))
+    .replace(INVISIBLE_CHARACTERS, '')
+    .trim();
+}
+
 /**
  * Compiles a literal query into a global RegExp for normalized text. Returns
  * null for a query without a visible character.
  */
 export function createPattern(query) {
-  const text = normalizeText(query.slice(0, MAX_QUERY_LENGTH))
-    .replace(INVISIBLE_CHARACTERS, '')
-    .trim();
+  const text = normalizeQuery(query);
   const characters = [...text];
   const sources = characters.map((character, index) => {
     if (character.trim() === '') {

@@ -58,3 +58,7 @@ export function createSnippet(match) {
   );
   return {prefix, matchedText, suffix};
 }
+
+export function getSnippetText({prefix, matchedText, suffix}) {
+  return prefix + matchedText + suffix;
+}

@@ -29,3 +29,11 @@ export function getUprightEdges({x, y, w, h}, direction) {
       return {left: x, right: x + w, top: y, bottom: y + h};
   }
 }
+
+/** The unit vector along which a line of each direction advances. */
+export const DIRECTION_VECTORS = Object.freeze({
+  [Direction.RIGHT]: {x: 1, y: 0},
+  [Direction.DOWN]: {x: 0, y: 1},
+  [Direction.LEFT]: {x: -1, y: 0},
+  [Direction.UP]: {x: 0, y: -1},
+});

@@ -1,0 +1,73 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {expandFrame, intersectFrames} from '../../utils/layout/frames';
+import {getBoundingRect} from '../../utils/text/geometry';
+import {getRectFrame} from '../../utils/text/page_frames';
+import {useTheme} from '../context/theme';
+
+// On-screen points around the characters. It is also the corner radius.
+const PADDING = 1.5;
+
+function getPathData(frames) {
+  return frames
+    .map(({x, y, width, height}) => `M${x} ${y}h${width}v${height}H${x}Z`)
+    .join('');
+}
+
+function BlendedPath({pathData, frame, color, mixBlendMode, testID}) {
+  const {x, y, width, height} = frame;
+  return (
+    <View
+      testID={testID}
+      style={[styles.layer, {left: x, top: y, width, height, mixBlendMode}]}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${x} ${y} ${width} ${height}`}>
+        <Path
+          d={pathData}
+          fill={color}
+          stroke={color}
+          strokeWidth={2 * PADDING}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+/**
+ * Colours the page behind the text in `rects`. It must be a direct child of the
+ * page. A dark page is first inverted there, so that the text is dark on the
+ * same colour in every theme.
+ */
+export default function TextOverlay({rects, pageSize, region, color, testID}) {
+  const {isDark} = useTheme();
+  if (rects.length === 0) {
+    return null;
+  }
+  const bounds = getRectFrame(getBoundingRect(rects), pageSize);
+  const frame = intersectFrames(expandFrame(bounds, PADDING, PADDING), region);
+  if (!frame) {
+    return null;
+  }
+  const pathData = getPathData(rects.map(rect => getRectFrame(rect, pageSize)));
+  const shape = {pathData, frame};
+  return (
+    <>
+      {isDark && (
+        <BlendedPath {...shape} color="#FFFFFF" mixBlendMode="difference" />
+      )}
+      <BlendedPath
+        {...shape}
+        color={color}
+        mixBlendMode="multiply"
+        testID={testID}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {position: 'absolute', pointerEvents: 'none'},
+});

@@ -1,0 +1,6 @@
+export const SearchStatus = Object.freeze({
+  IDLE: 'idle',
+  SEARCHING: 'searching',
+  COMPLETE: 'complete',
+  FAILED: 'failed',
+});

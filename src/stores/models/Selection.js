@@ -1,0 +1,141 @@
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import i18n from '../../locales';
+import {MAX_QUERY_LENGTH} from '../../utils/search/pattern';
+import {getRangeLines, getTextLines} from '../../utils/text/geometry';
+import {findCaretOffset, findGlyph} from '../../utils/text/hit_test';
+import {findLineBreaks, getRangeText} from '../../utils/text/range_text';
+import {getWordRange} from '../../utils/text/word_range';
+
+// On-screen points. A long press between two lines still selects a word.
+const MAX_PRESS_DISTANCE = 16;
+
+/** A range of text on one page. */
+export default types
+  .model('Selection', {})
+  .volatile(() => ({
+    pageIndex: null,
+    textLayer: null,
+    lineBreaks: [],
+    range: null,
+    // The end of `range` that stays while the other end is dragged.
+    anchorOffset: null,
+    // The long press whose text layer is being read.
+    pendingPoint: null,
+  }))
+  .views(self => ({
+    get isActive() {
+      return self.range !== null;
+    },
+    get isDragging() {
+      return self.anchorOffset !== null;
+    },
+    get lines() {
+      return self.isActive
+        ? getRangeLines(self.textLayer, self.range.start, self.range.end)
+        : [];
+    },
+    get text() {
+      return self.isActive
+        ? getRangeText(self.textLayer.text, self.range, self.lineBreaks)
+        : '';
+    },
+  }))
+  .actions(self => {
+    const {clipboard, toast} = getEnv(self);
+
+    function selectWord(textLayer, pagePoint) {
+      const {viewport, document} = getRoot(self);
+      const frame = viewport.getPageFrame(pagePoint.pageIndex);
+      const glyph = findGlyph(textLayer, pagePoint, frame, MAX_PRESS_DISTANCE);
+      if (!glyph) {
+        return;
+      }
+      self.pageIndex = pagePoint.pageIndex;
+      self.textLayer = textLayer;
+      // Only the text of a PDF has a break where a line merely wraps.
+      self.lineBreaks =
+        document.format === 'pdf' ? findLineBreaks(textLayer) : [];
+      self.range = getWordRange(textLayer.text, glyph.offset, self.lineBreaks);
+    }
+
+    return {
+      selectWordAt: flow(function* (pagePoint) {
+        self.clear();
+        self.pendingPoint = pagePoint;
+        const textLayer = yield getRoot(self)
+          .session.getTextLayer(pagePoint.pageIndex)
+          .catch(() => null);
+        if (!textLayer || self.pendingPoint !== pagePoint) {
+          return;
+        }
+        if (getTextLines(textLayer).length === 0) {
+          toast.showMessage(i18n.t('search.selection.noText'));
+        } else {
+          selectWord(textLayer, pagePoint);
+        }
+      }),
+
+      clear() {
+        self.pageIndex = null;
+        self.textLayer = null;
+        self.range = null;
+        self.anchorOffset = null;
+        self.pendingPoint = null;
+      },
+
+      /** @param {'start' | 'end'} edge The end of the range that will move. */
+      beginDrag(edge) {
+        if (self.isActive) {
+          const {start, end} = self.range;
+          self.anchorOffset = edge === 'start' ? end : start;
+        }
+      },
+
+      /** The dragged end may cross the anchor. The range is never left empty. */
+      dragTo(point) {
+        if (!self.isDragging) {
+          return;
+        }
+        const pageSize = getRoot(self).pageSizes[self.pageIndex];
+        const offset = findCaretOffset(self.textLayer, point, pageSize);
+        const start = Math.min(offset, self.anchorOffset);
+        const end = Math.max(offset, self.anchorOffset);
+        const hasChanged = start !== self.range.start || end !== self.range.end;
+        if (
+          hasChanged &&
+          getRangeLines(self.textLayer, start, end).length > 0
+        ) {
+          self.range = {start, end};
+        }
+      },
+
+      endDrag() {
+        self.anchorOffset = null;
+      },
+
+      copyText() {
+        clipboard.setText(self.text);
+        toast.showMessage(i18n.t('search.selection.copied'));
+        self.clear();
+      },
+
+      highlightText() {
+        const rects = self.lines.map(({rect, isVertical}) => ({
+          ...rect,
+          isVertical,
+        }));
+        getRoot(self).ink.highlightRects(self.pageIndex, rects);
+        self.clear();
+      },
+
+      searchText() {
+        const {text, pageIndex, range} = self;
+        self.clear();
+        return getRoot(self).search.open({
+          query: text.replace(/\s+/g, ' ').slice(0, MAX_QUERY_LENGTH),
+          pageIndex,
+          matchOffset: range.start,
+        });
+      },
+    };
+  });

@@ -1,0 +1,9 @@
+const MAX_PREFETCH_PDF_SIZE_BYTES = 16 * 1024 * 1024;
+
+/**
+ * The platform draws a PDF, so reading its text makes the engine load the file
+ * a second time. For a large one, that waits until the user searches.
+ */
+export function isExtractionDeferred({format, fileSizeBytes}) {
+  return format === 'pdf' && fileSizeBytes > MAX_PREFETCH_PDF_SIZE_BYTES;
+}
