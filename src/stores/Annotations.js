@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 import {observable, runInAction, when} from 'mobx';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
+import i18n from '../locales';
 import {joinVersion} from '../utils/ink/document_version';
 import AnnotationSet from './models/AnnotationSet';
 
@@ -20,7 +21,7 @@ export default types
     },
   }))
   .actions(self => {
-    const {annotationStorage, paths} = getEnv(self);
+    const {annotationStorage, paths, toast} = getEnv(self);
     const getMutex = memoize(() => new Mutex());
     const openCounts = new Map();
     const listeners = new Set();
@@ -110,6 +111,10 @@ export default types
         return runExclusive(documentId, async () => {
           const annotationSet = await loadSet(documentId);
           changeOpenCount(documentId, 1);
+          // Repairs a record that a crash left behind a committed title.
+          await Promise.allSettled([
+            updateDocumentTitle(documentId, annotationSet.header.title),
+          ]);
           return annotationSet;
         });
       },
@@ -120,7 +125,11 @@ export default types
           changeOpenCount(documentId, -1);
           await liveSet?.commit();
           return true;
-        }).catch(() => false);
+        }).catch(() => {
+          // The Reader, which shows failed saves, is gone.
+          toast.showMessage(i18n.t('ink.saveFailed.toast'));
+          return false;
+        });
       },
 
       /** Resolves to whether all changes are stored. It never rejects. */

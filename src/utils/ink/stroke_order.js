@@ -1,4 +1,5 @@
 import findLastIndex from 'lodash/findLastIndex';
+import {Tool} from './tools';
 
 /** Returns `pageStrokes` with `strokes` drawn over them. */
 export function appendStrokes(pageStrokes, strokes) {
@@ -16,4 +17,12 @@ export function insertStrokesByTime(pageStrokes, strokes) {
     result.splice(earlierIndex + 1, 0, stroke);
   }
   return result;
+}
+
+/** Highlighter strokes lie below all ink, whenever they were drawn. */
+export function separateHighlights(strokes) {
+  return {
+    highlights: strokes.filter(({tool}) => tool === Tool.HIGHLIGHTER),
+    inkStrokes: strokes.filter(({tool}) => tool !== Tool.HIGHLIGHTER),
+  };
 }

@@ -8,6 +8,9 @@ export const Tool = Object.freeze({
 /** At this pressure the pencil has its nominal width. */
 export const DEFAULT_PRESSURE = 0.5;
 
+/** In on-screen points, so zooming in makes the eraser more precise. */
+export const ERASER_RADIUS = 9;
+
 const HIGHLIGHTER_OPACITY = 0.35;
 const RECENT_COLOR_COUNT = 3;
 

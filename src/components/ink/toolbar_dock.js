@@ -1,0 +1,82 @@
+import {observer} from 'mobx-react';
+import {useEffect, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {ANIMATION_DURATION_MS} from '../../theme/tokens';
+import {useStores} from '../context/stores';
+
+export const TOOLBAR_HEIGHT = 56;
+
+/** A shorter movement is a press on one of the toolbar's buttons. */
+const MIN_DRAG_DISTANCE = 12;
+
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_DURATION_SECONDS = 0.2;
+
+const TIMING = {
+  duration: ANIMATION_DURATION_MS,
+  easing: Easing.out(Easing.cubic),
+};
+
+/** Holds the toolbar at either end of `availableHeight`, and lets it be dragged. */
+export default observer(function ToolbarDock({ink, availableHeight, children}) {
+  const {settings} = useStores();
+  const travel = Math.max(1, availableHeight - TOOLBAR_HEIGHT);
+  // Positions are 0 at the top edge and 1 at the bottom edge.
+  const edgePosition = settings.toolbarEdge === 'top' ? 0 : 1;
+  const position = useSharedValue(edgePosition);
+  const opacity = useSharedValue(0);
+
+  useEffect(() => {
+    opacity.set(withTiming(1, TIMING));
+    position.set(withTiming(edgePosition, TIMING));
+  }, [opacity, position, edgePosition]);
+
+  const drag = useMemo(() => {
+    const saveEdge = toolbarEdge => settings.update({toolbarEdge});
+    return Gesture.Pan()
+      .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+      .onUpdate(({translationY}) => {
+        position.set(clamp(edgePosition + translationY / travel, 0, 1));
+      })
+      .onEnd(({velocityY}) => {
+        const flick = (velocityY * FLICK_DURATION_SECONDS) / travel;
+        const isAtTop = position.get() + flick < 0.5;
+        position.set(withTiming(isAtTop ? 0 : 1, TIMING));
+        scheduleOnRN(saveEdge, isAtTop ? 'top' : 'bottom');
+      });
+  }, [settings, position, edgePosition, travel]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{translateY: position.get() * travel}],
+  }));
+
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View
+        style={[styles.dock, ink.isStylusDown && styles.inert, animatedStyle]}>
+        {children}
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    top: 0,
+    height: TOOLBAR_HEIGHT,
+    justifyContent: 'center',
+  },
+  // The writing hand may rest on the toolbar.
+  inert: {pointerEvents: 'none'},
+});

@@ -1,0 +1,69 @@
+import {PATH_UNITS_PER_POINT} from './stroke_path';
+
+/** The share of the page below which a step is invisible in a page preview. */
+const MIN_STEP = 1 / 250;
+
+/** Keeps the path that one more stroke changes short. */
+const MAX_STROKES_PER_PATH = 100;
+
+const lineCache = new WeakMap();
+
+function formatLine(points, pageSize) {
+  const numbers = [];
+  let previous = null;
+  points.forEach((point, index) => {
+    const isNeeded =
+      !previous ||
+      index === points.length - 1 ||
+      Math.abs(point.x - previous.x) + Math.abs(point.y - previous.y) >=
+        MIN_STEP;
+    if (isNeeded) {
+      numbers.push(
+        Math.round(point.x * pageSize.width * PATH_UNITS_PER_POINT),
+        Math.round(point.y * pageSize.height * PATH_UNITS_PER_POINT),
+      );
+      previous = point;
+    }
+  });
+  // A dot needs some length for its caps to be drawn.
+  return `M${numbers.join(' ')}${points.length === 1 ? 'h1' : ''}`;
+}
+
+function getLine(stroke, pageSize) {
+  if (!lineCache.has(stroke)) {
+    lineCache.set(stroke, formatLine(stroke.points, pageSize));
+  }
+  return lineCache.get(stroke);
+}
+
+function canJoinGroup(group, {color, width, opacity}) {
+  const [first] = group;
+  return (
+    group.length < MAX_STROKES_PER_PATH &&
+    first.color === color &&
+    first.width === width &&
+    first.opacity === opacity
+  );
+}
+
+/**
+ * Returns strokes at the level of detail of a thumbnail: centre lines without
+ * outlines, with neighbours of one style in one path.
+ *
+ * @returns {{stroke: object, path: string}[]} `stroke` gives the path's style.
+ */
+export function getPreviewPaths(strokes, pageSize) {
+  const groups = [];
+  for (const stroke of strokes) {
+    const group = groups[groups.length - 1];
+    if (group && canJoinGroup(group, stroke)) {
+      group.push(stroke);
+    } else {
+      groups.push([stroke]);
+    }
+  }
+  return groups.map(group => ({
+    stroke: group[0],
+    path: group.map(stroke => getLine(stroke, pageSize)).join(''),
+  }));
+}
