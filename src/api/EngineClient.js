@@ -33,6 +33,12 @@ export default class EngineClient {
     this.listeners.forEach(listener => listener());
   };
 
+  /** Starts to load the library for `format`, which is 'hwp' or 'pdf'. */
+  warmUp(format) {
+    // The request that needs the engine reports the same failure to the user.
+    this.sendRequest('warmUp', {format}).catch(() => {});
+  }
+
   /**
    * Calls an engine method that needs no open document.
    * @param {{signal?: AbortSignal, timeoutMs?: number}} [options]

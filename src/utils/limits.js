@@ -7,6 +7,9 @@ export const MAX_FILE_SIZE_BYTES = 200 * MEGABYTE;
 /** All streams of an HWP or HWPX file. More would exhaust a tablet's memory. */
 export const MAX_DECOMPRESSED_SIZE_BYTES = 512 * MEGABYTE;
 
+/** One decompressed stream. A 48-megapixel photo stored as BMP has 137 MB. */
+export const MAX_STREAM_SIZE_BYTES = 160 * MEGABYTE;
+
 /** Budget books, the longest documents in use, have a few thousand pages. */
 export const MAX_PAGE_COUNT = 20000;
 

@@ -13,10 +13,10 @@ export default function EngineView() {
   );
 
   useEffect(() => {
-    const timeout = setTimeout(() => {
-      // The request that needs the engine reports the same failure to the user.
-      engineClient.sendRequest('warmUp', {format: 'hwp'}).catch(() => {});
-    }, WARM_UP_DELAY_MS);
+    const timeout = setTimeout(
+      () => engineClient.warmUp('hwp'),
+      WARM_UP_DELAY_MS,
+    );
     return () => clearTimeout(timeout);
   }, [engineClient]);
 

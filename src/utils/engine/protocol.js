@@ -43,14 +43,17 @@ export function decodeChunk(message) {
   );
 }
 
-/** An error without a code may have left WebAssembly memory inconsistent. */
+/**
+ * A fatal error restarts the engine. An Error without a code may be a trap that
+ * left WebAssembly memory inconsistent; rhwp's orderly failures are strings.
+ */
 function serializeError(error) {
   const code = getErrorCode(error);
   const isUnexpected = code === ErrorCode.UNEXPECTED;
   return {
     code: isUnexpected ? ErrorCode.ENGINE_FAILED : code,
     message: String(error?.message ?? error),
-    isFatal: isUnexpected || error.isFatal === true,
+    isFatal: isUnexpected ? typeof error !== 'string' : error.isFatal === true,
   };
 }
 
