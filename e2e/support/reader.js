@@ -1,4 +1,6 @@
 import {expect} from '@playwright/test';
+import times from 'lodash/times';
+import {createPdfFile} from './pdf_files';
 import {pressFingers} from './touch';
 
 /** The distance between the fingers at the wide end of a pinch. */
@@ -85,4 +87,62 @@ export async function pinch(app, {center, scale}) {
 export async function locateOnPage(app, pageIndex, {x, y}) {
   const box = await app.getPage(pageIndex).boundingBox();
   return {x: (x - box.x) / box.width, y: (y - box.y) / box.height};
+}
+
+/** A PDF whose pages each show their number. */
+export function createNumberedPdf(pageCount, passwords) {
+  const pages = times(pageCount, index => ({text: `Page ${index + 1}`}));
+  return createPdfFile('Manual.pdf', pages, passwords);
+}
+
+/** Makes a page's renders fail until `window.failingPageIndex` changes. */
+export function failPageRendering(app, pageIndex) {
+  return app.page.evaluate(failingPageIndex => {
+    const {pdfRasterizer} = window.galpi.environment;
+    const {renderPage} = pdfRasterizer;
+    window.failingPageIndex = failingPageIndex;
+    pdfRasterizer.renderPage = (handle, request) =>
+      request.pageIndex === window.failingPageIndex
+        ? Promise.reject(new Error(`pageIndex ${failingPageIndex} is damaged`))
+        : renderPage(handle, request);
+  }, pageIndex);
+}
+
+/** Deletes the cache directory, as the system does when storage is low. */
+export function clearPageCache(app) {
+  return app.page.evaluate(() => {
+    const {fileSystem, paths} = window.galpi.environment;
+    return fileSystem.remove(paths.pageCacheDirectory);
+  });
+}
+
+/** Overwrites the files that match `pattern` in the only document's directory. */
+export function damageDocumentFiles(app, pattern) {
+  return app.page.evaluate(async pathPattern => {
+    const {fileSystem, paths} = window.galpi.environment;
+    const filePaths = await fileSystem.listFilePaths(paths.documentsDirectory);
+    await Promise.all(
+      filePaths
+        .filter(path => pathPattern.test(path))
+        .map(path => fileSystem.writeText(path, 'damaged')),
+    );
+  }, pattern);
+}
+
+export async function scrollWithWheel(app, distance) {
+  const {x, y, width, height} = await getViewportBox(app);
+  await app.page.mouse.move(x + width / 2, y + height / 2);
+  await app.page.mouse.wheel(0, distance);
+}
+
+/** Reveals the scroll handle and drags it down, without releasing it. */
+export async function dragScrollHandle(app, distance) {
+  const handle = app.page.getByRole('slider');
+  await scrollWithWheel(app, 10);
+  await handle.hover();
+  const {x, y, width, height} = await handle.boundingBox();
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + width / 2, y + height / 2 + distance, {
+    steps: 10,
+  });
 }

@@ -183,10 +183,11 @@ export default types
     });
 
     return {
-      /** @param {{pageIndex?: number, query?: string, matchOffset?: number}} initialTarget */
-      start: flow(function* (initialTarget) {
+      /** Takes an optional `password`, `pageIndex`, `query` and `matchOffset`. */
+      start: flow(function* ({password, ...initialTarget}) {
         target = initialTarget;
-        if (self.document.isPasswordProtected) {
+        self.password = password;
+        if (self.document.isPasswordProtected && !password) {
           self.status = ReaderStatus.LOCKED;
         } else {
           yield loadDocument();

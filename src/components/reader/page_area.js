@@ -7,6 +7,7 @@ import {createThemedStyles} from '../context/theme';
 import FontNote from '../fonts/font_note';
 import InkInput from '../ink/ink_input';
 import InkOverlay from '../ink/ink_overlay';
+import SelectionControls from '../selection/selection_controls';
 import DocumentStatus from './document_status';
 import PageScroller from './page_scroller';
 import PositionControls from './position_controls';
@@ -43,6 +44,7 @@ export default observer(function PageArea({reader}) {
           <PositionControls reader={reader} />
           <FontNote reader={reader} />
           <InkOverlay reader={reader} />
+          <SelectionControls reader={reader} />
         </>
       ) : (
         <DocumentStatus reader={reader} />

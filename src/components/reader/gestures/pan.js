@@ -1,6 +1,6 @@
 import {Gesture} from 'react-native-gesture-handler';
 import {withDecay} from 'react-native-reanimated';
-import {clampCamera, getMaxOffsetY} from '../../utils/layout/camera';
+import {clampCamera, getMaxOffsetY} from '../../../utils/layout/camera';
 import {Driver} from '../use_camera';
 
 /** A vertical swipe that strays less than this does not move sideways. */
