@@ -4,11 +4,11 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_SIZE_BYTES = 200 * MEGABYTE;
 
-/** All streams of an HWP or HWPX file. More would exhaust a tablet's memory. */
-export const MAX_DECOMPRESSED_SIZE_BYTES = 512 * MEGABYTE;
+/** The text and tables of an HWP or HWPX file, without its pictures. */
+export const MAX_DECOMPRESSED_SIZE_BYTES = 128 * MEGABYTE;
 
-/** One decompressed stream. A 48-megapixel photo stored as BMP has 137 MB. */
-export const MAX_STREAM_SIZE_BYTES = 160 * MEGABYTE;
+/** One decompressed picture. A 48-megapixel photo stored as BMP has 137 MB. */
+export const MAX_PICTURE_SIZE_BYTES = 160 * MEGABYTE;
 
 /** Budget books, the longest documents in use, have a few thousand pages. */
 export const MAX_PAGE_COUNT = 20000;
