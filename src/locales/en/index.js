@@ -3,7 +3,6 @@ import errors from './errors.json';
 import ink from './ink.json';
 import library from './library.json';
 import navigation from './navigation.json';
-import pdfExport from './pdf_export.json';
 import reader from './reader.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -15,7 +14,6 @@ export default {
   ink,
   library,
   navigation,
-  pdfExport,
   reader,
   search,
   settings,
