@@ -9,6 +9,7 @@ import {createFakeIncomingFiles} from './incomingFiles.fake';
 import {createFakeKeyValueStore} from './keyValueStore.fake';
 import {createFakeNetworkMonitor} from './networkMonitor.fake';
 import {createFakePdfRasterizer} from './pdfRasterizer.fake';
+import {createFakeScreenReader} from './screenReader.fake';
 import {openIndexedDbFileStore} from './storage/indexed_db_file_store';
 import FakeStylusInput from './stylusInput.fake';
 import {fakeToast} from './toast.fake';
@@ -41,11 +42,15 @@ export async function createPreviewServices({deviceName, languageCode}) {
     pdfRasterizer: createFakePdfRasterizer(fileSystem),
     clipboard: {setText: text => navigator.clipboard.writeText(text)},
     toast: fakeToast,
+    screenReader: createFakeScreenReader(),
     splashScreen: {hide: () => {}},
     device: {
       languageCode,
       appVersion: version,
       createUuid: () => crypto.randomUUID(),
+      setColorScheme: scheme => {
+        document.documentElement.style.colorScheme = scheme;
+      },
     },
     ContextMenu: FakeContextMenu,
     EngineHost: createFakeEngineHost(fileSystem),

@@ -5,6 +5,7 @@ import {createFakeEngine} from '../../dev/engine.fake';
 import {createFakeFileSystem} from '../../dev/fileSystem.fake';
 import {createFakeIncomingFiles} from '../../dev/incomingFiles.fake';
 import {createFakeNetworkMonitor} from '../../dev/networkMonitor.fake';
+import {createFakeScreenReader} from '../../dev/screenReader.fake';
 import {createMemoryFileStore} from '../../dev/storage/memory_file_store';
 import {createFakeZipArchive} from '../../dev/zipArchive.fake';
 
@@ -54,11 +55,13 @@ export function createTestServices({
     pdfRasterizer: engine.pdfRasterizer,
     clipboard: {setText: () => {}},
     toast: {showMessage: () => {}},
+    screenReader: createFakeScreenReader(),
     splashScreen: {hide: () => {}},
     device: {
       languageCode: 'en',
       appVersion: '1.0.0',
       createUuid: () => randomUUID(),
+      setColorScheme: () => {},
     },
     ContextMenu: View,
     EngineHost: engine.EngineHost,

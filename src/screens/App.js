@@ -7,13 +7,14 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/common/error_boundary';
 import {useEnvironment, useStores} from '../components/context/stores';
-import {ThemeContext} from '../components/context/theme';
+import {ThemeContext, useTheme} from '../components/context/theme';
 import EngineView from '../components/engine/engine_view';
 import ExportDialogs from '../components/export/export_dialogs';
 import ImportDialogs from '../components/import/import_dialogs';
 import PdfExportDialogs from '../components/pdf_export/pdf_export_dialogs';
 import '../components/sheets/sheets';
 import ConflictDialog from '../components/sync/conflict_dialog';
+import i18n from '../locales';
 import {FONT_ASSETS} from '../theme/font_assets';
 import {THEMES} from '../theme/themes';
 import LaunchErrorScreen from './errors/LaunchError';
@@ -21,17 +22,25 @@ import UnexpectedErrorScreen from './errors/UnexpectedError';
 import MainStack from './stacks/MainStack';
 
 function useAppStateUpdates(root) {
+  const {device} = useEnvironment();
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      root.setAppActive(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', state => {
+      root.setAppActive(state === 'active');
+      // Android changes an app's language without restarting it.
+      i18n.changeLanguage(device.languageCode);
+    });
     return () => subscription.remove();
-  }, [root]);
+  }, [device, root]);
 }
 
 const AppContent = observer(function AppContent() {
   const {launchErrorCode} = useStores();
-  const {splashScreen} = useEnvironment();
+  const {device, splashScreen} = useEnvironment();
+  const {isDark} = useTheme();
+
+  useEffect(() => {
+    device.setColorScheme(isDark ? 'dark' : 'light');
+  }, [device, isDark]);
 
   useEffect(() => {
     splashScreen.hide();
