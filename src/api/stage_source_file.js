@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import {rejectOnAbort} from '../utils/engine/timing';
 import {AppError, ErrorCode} from '../utils/errors';
 import {detectFileType, HEADER_SIZE_BYTES} from '../utils/files/file_signature';
 import {MAX_FILE_SIZE_BYTES} from '../utils/limits';
@@ -58,7 +59,10 @@ async function stagePackage({fileSystem, packageArchive}, path, directory) {
  *
  * @returns {Promise<StagedFile>}
  */
-export async function stageSourceFile(environment, sourceFile, directory) {
+export async function stageSourceFile(
+  environment,
+  {sourceFile, directory, signal},
+) {
   const {fileSystem} = environment;
   // A package is larger than its original, which is what the limit applies to.
   const hasPackageName = /\.hopa\b/i.test(sourceFile.name);
@@ -69,7 +73,8 @@ export async function stageSourceFile(environment, sourceFile, directory) {
 
   const path = `${directory}/source`;
   await fileSystem.createDirectory(directory);
-  await sourceFile.copyTo(path);
+  // A cloud provider downloads the file during the copy, which can stall.
+  await rejectOnAbort(sourceFile.copyTo(path), signal);
   const format = await detectFormat(environment, path);
   if (format === 'hopa') {
     return stagePackage(environment, path, directory);

@@ -82,7 +82,7 @@ export default types
         return isDelivered;
       } catch (error) {
         if (!isCancellation(error)) {
-          self.failure = {fileName, errorCode: getErrorCode(error)};
+          self.showFailure(fileName, error);
         }
         return false;
       } finally {
@@ -141,6 +141,10 @@ export default types
       cancelExport() {
         self.task?.abortController.abort();
         self.task = null;
+      },
+
+      showFailure(fileName, error) {
+        self.failure = {fileName, errorCode: getErrorCode(error)};
       },
 
       dismissFailure() {

@@ -66,12 +66,12 @@ export default types
 
     function reportResults(results) {
       self.failures = [...self.failures, ...results.filter(isFailure)];
-      // Behind a Reader, the new cards are no confirmation.
-      const {reader} = getRoot(self);
+      // A Reader or search results hide the new cards.
+      const {reader, librarySearch} = getRoot(self);
       const count = results.filter(
         ({documentId}) => documentId && documentId !== reader?.documentId,
       ).length;
-      if (reader && count > 0) {
+      if ((reader || librarySearch.isActive) && count > 0) {
         getEnv(self).toast.showMessage(i18n.t('library.imported', {count}));
       }
     }

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {observable} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {AppError, ErrorCode} from '../utils/errors';
@@ -105,7 +106,8 @@ export default types
       /** Copies of one original share their cached pages, text and cover. */
       removeUnusedCache: flow(function* (contentHash) {
         if (self.getDocumentsByHash(contentHash).length === 0) {
-          yield environment.tileCache.removeDocument(contentHash);
+          // What cannot be removed now is evicted later.
+          yield environment.tileCache.removeDocument(contentHash).catch(noop);
         }
       }),
     };

@@ -8,8 +8,15 @@ import {useCoverImage} from './use_cover_image';
 
 const A4_ASPECT_RATIO = 210 / 297;
 
-// Taller pages rise from the frame's lower edge. Wider ones are centred in it.
-const MAX_PORTRAIT_ASPECT_RATIO = COVER_FRAME_ASPECT_RATIO * 0.86;
+// A wider page would end above the frame's lower edge.
+const MAX_CROPPED_ASPECT_RATIO = COVER_FRAME_ASPECT_RATIO * 0.86;
+
+function getPagePlacement(aspectRatio, isSmall) {
+  if (!isSmall && aspectRatio < MAX_CROPPED_ASPECT_RATIO) {
+    return 'cropped';
+  }
+  return aspectRatio < COVER_FRAME_ASPECT_RATIO ? 'fitHeight' : 'fitWidth';
+}
 
 /** The first page of a document. */
 export default observer(function DocumentCover({
@@ -20,15 +27,10 @@ export default observer(function DocumentCover({
   const styles = useStyles();
   const image = useCoverImage(document);
   const aspectRatio = image?.aspectRatio ?? A4_ASPECT_RATIO;
-  const isPortrait = aspectRatio < MAX_PORTRAIT_ASPECT_RATIO;
+  const placement = getPagePlacement(aspectRatio, isSmall);
   return (
     <CoverFrame isSmall={isSmall}>
-      <View
-        style={[
-          styles.page,
-          isPortrait ? styles.portrait : styles.landscape,
-          {aspectRatio},
-        ]}>
+      <View style={[styles.page, styles[placement], {aspectRatio}]}>
         {image ? (
           <Image
             testID="cover"
@@ -36,7 +38,7 @@ export default observer(function DocumentCover({
             style={styles.image}
           />
         ) : (
-          <View style={styles.placeholder}>
+          <View style={[styles.placeholder, !isSmall && styles.visiblePart]}>
             <Icon
               name={document.isPasswordProtected ? 'lock' : 'document'}
               size={isSmall ? 20 : 40}
@@ -58,15 +60,17 @@ const useStyles = createThemedStyles(({colors, isDark}) => ({
     backgroundColor: colors.pageBackground,
     boxShadow: '0 2px 12px rgba(16, 20, 26, 0.12)',
   },
-  portrait: {position: 'absolute', top: '8.5%', left: '10%', width: '80%'},
-  landscape: {width: '84%'},
+  cropped: {position: 'absolute', top: '8.5%', left: '10%', width: '80%'},
+  fitHeight: {height: '84%'},
+  fitWidth: {width: '84%'},
   image: {
     flex: 1,
     borderRadius: 4,
     // A pure white page glares in the dark theme.
     opacity: isDark ? 0.88 : 1,
   },
-  placeholder: {height: '84%', alignItems: 'center', justifyContent: 'center'},
+  placeholder: {height: '100%', alignItems: 'center', justifyContent: 'center'},
+  visiblePart: {height: '86%'},
   progress: {
     position: 'absolute',
     left: 0,

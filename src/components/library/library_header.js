@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +8,7 @@ import Button from '../common/button';
 import IconButton from '../common/icon_button';
 import SearchField from '../common/search_field';
 import Text from '../common/text';
+import {useBackAction} from '../common/use_back_action';
 import {useWindowClass} from '../common/use_window_class';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
@@ -49,13 +51,18 @@ export default observer(function LibraryHeader({isEmpty, onOpenSettings}) {
   const {librarySearch} = useStores();
   const {isCompact} = useWindowClass();
   const [isSearchOpen, setSearchOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const isSearchExpanded =
+    isCompact && !isEmpty && (isSearchOpen || librarySearch.isActive);
 
   function closeSearch() {
     setSearchOpen(false);
     librarySearch.setQuery('');
   }
 
-  if (isCompact && !isEmpty && (isSearchOpen || librarySearch.isActive)) {
+  useBackAction(isSearchExpanded && isFocused, closeSearch);
+
+  if (isSearchExpanded) {
     return (
       <View style={styles.header}>
         <LibrarySearchField

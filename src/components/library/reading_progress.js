@@ -6,14 +6,11 @@ import ProgressBar from '../common/progress_bar';
 /** Its own observer, so that turning a page does not render the whole cell. */
 export default observer(function ReadingProgress({document, style}) {
   const {t} = useTranslation();
-  const progress = getReadingProgress(document);
   return (
-    progress > 0 && (
-      <ProgressBar
-        progress={progress}
-        label={t('library.readingProgress')}
-        style={style}
-      />
-    )
+    <ProgressBar
+      progress={getReadingProgress(document)}
+      label={t('library.readingProgress')}
+      style={style}
+    />
   );
 });

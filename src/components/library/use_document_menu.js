@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {SyncState} from '../../stores/enums/sync';
 import {useStores} from '../context/stores';
 
 /**
@@ -18,7 +19,7 @@ export function useDocumentMenu(document, onOpenDialog) {
     exportOriginal: () => exporter.exportOriginal(documentId),
     delete: () => onOpenDialog({type: 'delete', documentId}),
   };
-  const hasConflict = document.syncState === 'conflict';
+  const hasConflict = document.syncState === SyncState.CONFLICT;
   const actions = [
     ...(hasConflict ? [{id: 'resolveConflict', icon: 'alert'}] : []),
     {id: 'rename', icon: 'rename'},

@@ -28,7 +28,7 @@ const LibraryContent = observer(function LibraryContent({
   if (librarySearch.isActive) {
     return <LibrarySearchResults horizontalPadding={margin} />;
   }
-  const items = [...(sync.downloads ?? []), ...library.visibleDocuments];
+  const items = [...sync.downloads, ...library.visibleDocuments];
   if (items.length === 0) {
     return (
       <EmptyState
@@ -61,8 +61,7 @@ export default observer(function LibraryScreen({navigation}) {
   const [dialog, setDialog] = useState(null);
   const DocumentDialog = DOCUMENT_DIALOGS[dialog?.type];
   const dialogDocument = library.getDocument(dialog?.documentId);
-  const isEmpty =
-    library.documents.size === 0 && (sync.downloads ?? []).length === 0;
+  const isEmpty = library.documents.size === 0 && sync.downloads.length === 0;
   const paddingTop = Math.max(insets.top, 24) + 16;
 
   return (

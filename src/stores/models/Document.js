@@ -12,7 +12,7 @@ import DocumentSession from '../../api/DocumentSession';
  */
 export default class Document {
   #environment;
-  #isRemoved = false;
+  #removal = null;
 
   constructor(record, environment) {
     this.#environment = environment;
@@ -51,7 +51,7 @@ export default class Document {
       return;
     }
     Object.assign(this, {updatedAt: new Date().toISOString()}, fields);
-    if (!this.#isRemoved) {
+    if (!this.#removal) {
       const {documentStorage} = this.#environment;
       await documentStorage.writeRecord({...this}).catch(noop);
     }
@@ -59,11 +59,11 @@ export default class Document {
 
   /** Removes the files and the record, which a late `update` cannot restore. */
   async removeFromStorage() {
-    this.#isRemoved = true;
+    this.#removal ??= this.#environment.documentStorage.removeDocument(this.id);
     try {
-      await this.#environment.documentStorage.removeDocument(this.id);
+      await this.#removal;
     } catch (error) {
-      this.#isRemoved = false;
+      this.#removal = null;
       throw error;
     }
   }

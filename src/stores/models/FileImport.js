@@ -39,7 +39,11 @@ export default class FileImport {
   async importFile() {
     const {environment, sourceFile, directory, signal} = this;
     throwIfAborted(signal);
-    const file = await stageSourceFile(environment, sourceFile, directory);
+    const file = await stageSourceFile(environment, {
+      sourceFile,
+      directory,
+      signal,
+    });
     throwIfAborted(signal);
     const copies = this.root.library.getDocumentsByHash(file.contentHash);
     const existingDocument = await this.#chooseExistingDocument(file, copies);
