@@ -9,7 +9,12 @@ import {detectHeadings} from '../utils/outline/detect_headings';
 import {rejectOnAbort} from '../utils/engine/timing';
 import DocumentConnection from './DocumentConnection';
 import {RenderPriority} from './RenderQueue';
-import {getDataName, getImageName, PAGE_SIZES_KEY} from './cache_names';
+import {
+  getDataName,
+  getImageName,
+  PAGE_SIZES_KEY,
+  PAGE_TEXTS_KEY,
+} from './cache_names';
 
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
 const TEXT_BATCH_PAGE_COUNT = 8;
@@ -90,7 +95,7 @@ export default class DocumentSession {
    */
   async readPageTexts({signal, onPageTexts = noop} = {}) {
     const cachedTexts = await rejectOnAbort(
-      this.runOnce('read-text', () => this.readData('text')),
+      this.runOnce('read-text', () => this.readData(PAGE_TEXTS_KEY)),
       signal,
     );
     if (cachedTexts) {
@@ -109,7 +114,9 @@ export default class DocumentSession {
       texts.push(...batch);
       onPageTexts(index, batch);
     }
-    await this.runOnce('write-text', () => this.writeData('text', texts));
+    await this.runOnce('write-text', () =>
+      this.writeData(PAGE_TEXTS_KEY, texts),
+    );
     return texts;
   }
 

@@ -1,6 +1,7 @@
 // Every name starts with `<contentHash>-`, which TileCache.removeDocument matches.
 
 export const PAGE_SIZES_KEY = 'page-sizes';
+export const PAGE_TEXTS_KEY = 'text';
 
 export function getDataName(contentHash, key) {
   return `${contentHash}-${key}.json`;

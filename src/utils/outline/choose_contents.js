@@ -1,23 +1,33 @@
+import {MAX_TITLE_LENGTH} from './heading_signals';
+
 /** An outline with fewer entries may be a style that was applied by accident. */
 const MIN_COMPLETE_ENTRY_COUNT = 3;
 
-/** So may one whose entries all lie within this share of the pages. */
+/** One within less than this share of the pages came with a pasted chapter. */
 const MIN_COMPLETE_PAGE_RATIO = 0.3;
 
-function getPageSpan(entries) {
-  const pageIndexes = entries.map(({pageIndex}) => pageIndex);
-  return Math.max(...pageIndexes) - Math.min(...pageIndexes) + 1;
+/** Some authors use outline levels only to number questions or sentences. */
+function hasTitles(outline) {
+  const titles = outline.filter(({title}) => title.length <= MAX_TITLE_LENGTH);
+  return titles.length > Math.max(1, outline.length / 2);
+}
+
+function getPageSpan(outline) {
+  return outline[outline.length - 1].pageIndex - outline[0].pageIndex + 1;
 }
 
 /** Whether an HWP document's outline paragraphs describe the whole document. */
 export function isCompleteOutline(outline, pageCount) {
   return (
     outline.length >= MIN_COMPLETE_ENTRY_COUNT &&
+    hasTitles(outline) &&
     getPageSpan(outline) >= pageCount * MIN_COMPLETE_PAGE_RATIO
   );
 }
 
-/** Chooses between an incomplete outline and the typed headings. */
+/** Chooses the longer of an incomplete outline and the typed headings. */
 export function chooseContents(outline, headings) {
-  return headings.length > 0 || outline.length < 2 ? headings : outline;
+  return hasTitles(outline) && outline.length >= headings.length
+    ? outline
+    : headings;
 }
