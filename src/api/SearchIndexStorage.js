@@ -5,9 +5,8 @@ import {createSearchPages} from '../utils/search/matcher';
 import {normalizeQuery} from '../utils/search/pattern';
 import {createTextFilter, passesTextFilter} from '../utils/search/text_filter';
 import {createTextResult} from '../utils/search/text_result';
-import {getDataName} from './cache_names';
+import {getDataName, PAGE_TEXTS_KEY} from './cache_names';
 
-const PAGE_TEXTS_KEY = 'text';
 const FILTER_KEY = 'text-filter';
 
 // Recent texts spare the next keystroke the disk. This is about 16 MB.

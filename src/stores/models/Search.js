@@ -132,6 +132,8 @@ export default types
     }
 
     return {
+      searchPages,
+
       start() {
         if (!isExtractionDeferred(getRoot(self).document)) {
           self.prefetchTimer = setTimeout(self.loadText, PREFETCH_DELAY_MS);
@@ -145,7 +147,7 @@ export default types
       },
 
       loadText() {
-        return self.text.load(searchPages);
+        return self.text.load(self.searchPages);
       },
 
       /** With a `query`, jumps to its match at an offset in a page's text. */

@@ -1,3 +1,4 @@
+import inRange from 'lodash/inRange';
 import {getUprightEdges} from './direction';
 import {getTextLines} from './geometry';
 import {isWordBoundary} from './korean_spacing';
@@ -15,17 +16,22 @@ const SENTENCE_END = /[.!?:]$/;
 // Invisible characters, and private-use symbols that no other app can show.
 const UNPRINTABLE_CHARACTERS = /[\u00AD\u200B\uFEFF\uFFFC\p{Co}]/gu;
 
+/** The space below `line` in line heights. It is -1 for a line beside it. */
+function getGapRatio(line, nextLine) {
+  const {top, bottom} = getUprightEdges(line.rect, line.direction);
+  const nextTop = getUprightEdges(nextLine.rect, line.direction).top;
+  return (nextTop - bottom) / (bottom - top);
+}
+
 /** A line wrapped if the first word of the line below would not have fit. */
 function isWrapped(line, nextLine) {
   const edges = getUprightEdges(line.rect, line.direction);
   const nextEdges = getUprightEdges(nextLine.rect, line.direction);
-  const gapRatio = (nextEdges.top - edges.bottom) / (edges.bottom - edges.top);
   const characterWidth = (edges.right - edges.left) / line.text.length;
   const [nextWord] = nextLine.text.split(' ');
   return (
     line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
-    gapRatio > -0.5 &&
-    gapRatio < MAX_LINE_GAP_RATIO &&
+    inRange(getGapRatio(line, nextLine), -0.5, MAX_LINE_GAP_RATIO) &&
     nextEdges.left < edges.right &&
     nextEdges.right < edges.right + (nextWord.length + 1) * characterWidth &&
     !SENTENCE_END.test(line.text) &&
@@ -41,7 +47,8 @@ function startsListItem(text) {
 /** Returns what replaces the break between two visual lines of a PDF. */
 function getLineSeparator(pageText, line, nextLine) {
   if (!isWrapped(line, nextLine)) {
-    return pageText.slice(line.end, nextLine.start).replace(/ +\n/, '\n');
+    const isSameRow = Math.round(getGapRatio(line, nextLine)) === -1;
+    return isSameRow ? ' ' : '\n';
   }
   if (/[가-힣\d·)]$/.test(line.text) && /^[가-힣]/.test(nextLine.text)) {
     const hasTrailingSpace = pageText.startsWith(' \n', line.end);
