@@ -111,10 +111,8 @@ export default types
         return runExclusive(documentId, async () => {
           const annotationSet = await loadSet(documentId);
           changeOpenCount(documentId, 1);
-          // Repairs a record that a crash left behind a committed title.
-          await Promise.allSettled([
-            updateDocumentTitle(documentId, annotationSet.header.title),
-          ]);
+          // A crash may have come between a title's commit and its record.
+          await updateDocumentTitle(documentId, annotationSet.header.title);
           return annotationSet;
         });
       },

@@ -1,0 +1,143 @@
+import {expect} from '@playwright/test';
+import {PNG} from 'pngjs';
+
+// Bits of `buttons` in Input.dispatchMouseEvent. The right one is the barrel's.
+const TIP_BUTTON = 1;
+const BARREL_BUTTON = 2;
+
+/** How far a channel may differ, through antialiasing and JPEG, and still match. */
+const COLOR_TOLERANCE = 12;
+
+/** The default pen, and the default highlighter on a white page. */
+export const PEN_RGB = [37, 99, 235];
+export const HIGHLIGHT_RGB = [255, 240, 166];
+
+export function getToolbar(app) {
+  return app.page.getByRole('toolbar', {name: app.t('ink.toolbar')});
+}
+
+/** Enters annotation mode without the first-use hint, which covers the page. */
+export async function startAnnotating(app) {
+  await app.updateSettings({isFingerHintDismissed: true});
+  await app.getButton('reader.annotate').click();
+  await expect(getToolbar(app)).toBeVisible();
+}
+
+/** Selecting the tool that is already selected opens its sheet. */
+export function selectTool(app, tool) {
+  return app.getButton(`ink.tools.${tool}`).click();
+}
+
+/** Converts `[x, y, pressure?]`, normalized to a page, to window points. */
+export async function toWindowPoints(app, pageIndex, coordinates) {
+  const box = await app.getPage(pageIndex).boundingBox();
+  return coordinates.map(([x, y, force = 0.5]) => ({
+    x: box.x + x * box.width,
+    y: box.y + y * box.height,
+    force,
+  }));
+}
+
+/** Puts a pen on a window point, with real pen events. The result moves it. */
+export async function pressPen(page, point, {isBarrelPressed = false} = {}) {
+  const session = await page.context().newCDPSession(page);
+  const buttons = TIP_BUTTON + (isBarrelPressed ? BARREL_BUTTON : 0);
+  let currentPoint = point;
+
+  function dispatchPenEvent(type, fields) {
+    return session.send('Input.dispatchMouseEvent', {
+      type,
+      pointerType: 'pen',
+      button: 'left',
+      buttons,
+      force: 0.5,
+      ...fields,
+    });
+  }
+
+  await dispatchPenEvent('mousePressed', {...point, clickCount: 1});
+  return {
+    /** The events are sent together, so Chromium coalesces them as a pen's. */
+    moveThrough(points) {
+      currentPoint = points.at(-1) ?? currentPoint;
+      return Promise.all(
+        points.map(next => dispatchPenEvent('mouseMoved', next)),
+      );
+    },
+
+    lift() {
+      return dispatchPenEvent('mouseReleased', {...currentPoint, buttons: 0});
+    },
+  };
+}
+
+/** Draws through `[x, y, pressure?]` coordinates that are normalized to a page. */
+export async function drawStroke(app, pageIndex, coordinates, options) {
+  const [first, ...others] = await toWindowPoints(app, pageIndex, coordinates);
+  const pen = await pressPen(app.page, first, options);
+  // No wait between the two, which a slow machine could stretch into a hold.
+  await Promise.all([pen.moveThrough(others), pen.lift()]);
+}
+
+/** The committed strokes of `tool` that a page shows. */
+export function getStrokePaths(app, pageIndex, tool) {
+  return app.getPage(pageIndex).getByTestId(`stroke-${tool}`);
+}
+
+export function readPageStrokes(app, pageIndex) {
+  return app.page.evaluate(
+    index => window.galpi.root.reader.annotationSet.getPageStrokes(index),
+    pageIndex,
+  );
+}
+
+export function waitForAutosave(app) {
+  return app.page.waitForFunction(
+    () => !window.galpi.root.reader.annotationSet.hasUnsavedChanges,
+  );
+}
+
+/** Makes writes of annotations fail. The result ends the failure. */
+export async function failAnnotationWrites(app) {
+  const restore = await app.page.evaluateHandle(() => {
+    const {fileSystem} = window.galpi.environment;
+    const {writeText} = fileSystem;
+    fileSystem.writeText = (path, text) =>
+      path.includes('/annotations/')
+        ? Promise.reject(new Error(`path ${path} is not writable`))
+        : writeText(path, text);
+    return () => {
+      fileSystem.writeText = writeText;
+    };
+  });
+  return () => restore.evaluate(restoreWrites => restoreWrites());
+}
+
+/**
+ * Returns `{left, top, right, bottom}` around the window's pixels of colour
+ * `rgb`, normalized to a page, or null. The toolbar's swatches are left out.
+ */
+export async function findColorBounds(app, pageIndex, rgb) {
+  const box = await app.getPage(pageIndex).boundingBox();
+  const {data, width} = PNG.sync.read(
+    await app.page.screenshot({scale: 'css', mask: [getToolbar(app)]}),
+  );
+  let bounds = null;
+  for (let index = 0; index < data.length / 4; index++) {
+    const isMatch = rgb.every(
+      (value, channel) =>
+        Math.abs(data[index * 4 + channel] - value) <= COLOR_TOLERANCE,
+    );
+    if (isMatch) {
+      const x = ((index % width) + 0.5 - box.x) / box.width;
+      const y = (Math.floor(index / width) + 0.5 - box.y) / box.height;
+      bounds = {
+        left: Math.min(x, bounds?.left ?? x),
+        top: bounds?.top ?? y,
+        right: Math.max(x, bounds?.right ?? x),
+        bottom: y,
+      };
+    }
+  }
+  return bounds;
+}
