@@ -1,7 +1,10 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import Page from './page';
 
 /**
@@ -16,16 +19,16 @@ export default observer(function PageCanvas({reader, camera}) {
   const {contentWidth: cameraWidth, offsetX, offsetY, scrollY} = camera;
   const pixelRatio = PixelRatio.get();
 
-  const cameraStyle = useAnimatedStyle(() => {
-    const roundToPixel = value => Math.round(value * pixelRatio) / pixelRatio;
-    return {
-      transform: [
-        {translateX: roundToPixel(-offsetX.get())},
-        {translateY: roundToPixel(scrollY.get() - offsetY.get())},
-        {scale: cameraWidth.get() / fixedWidth},
-      ],
-    };
-  });
+  // It stays 0 during ordinary scrolling, which then updates no style.
+  const translateY = useDerivedValue(() => scrollY.get() - offsetY.get());
+  const cameraStyle = useAnimatedStyle(() => ({
+    transform: [
+      // Momentum ends between pixels, which would blur the tiles.
+      {translateX: Math.round(-offsetX.get() * pixelRatio) / pixelRatio},
+      {translateY: translateY.get()},
+      {scale: cameraWidth.get() / fixedWidth},
+    ],
+  }));
   const fixedSize = {width: fixedWidth, height: fixedWidth * layout.height};
   const contentStyle = {
     width: contentWidth,

@@ -13,8 +13,8 @@ import {useCamera} from './use_camera';
 export default observer(function PageScroller({reader}) {
   const {settings} = useStores();
   const {viewport, ink, selection} = reader;
-  const isLocked = Boolean(ink.isTouchBlocked || selection.isDragging);
-  const isFingerDrawing = Boolean(ink.isAnnotating && settings.fingerDrawing);
+  const isLocked = ink.isTouchBlocked || selection.isDragging;
+  const isFingerDrawing = ink.isAnnotating && settings.fingerDrawing;
   const {camera, scrollViewRef, onScroll} = useCamera(viewport);
   const gestures = useViewportGestures({
     reader,
@@ -36,6 +36,7 @@ export default observer(function PageScroller({reader}) {
         <GestureDetector gesture={gestures.scrollView}>
           <Animated.ScrollView
             ref={scrollViewRef}
+            testID="page-scroller"
             onScroll={onScroll}
             onScrollBeginDrag={Keyboard.dismiss}
             scrollEnabled={!isLocked}

@@ -1,3 +1,69 @@
-export default function PageText() {
-  return null;
+import noop from 'lodash/noop';
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getTextLines} from '../../utils/text/geometry';
+import {getRectFrame} from '../../utils/text/page_frames';
+import {useEnvironment} from '../context/stores';
+
+/** The page's heading has no text under it, so it takes the top margin. */
+const HEADING_RECT = {x: 0, y: 0, w: 1, h: 0.03};
+
+function useScreenReaderEnabled() {
+  const {screenReader} = useEnvironment();
+  const [isEnabled, setEnabled] = useState(false);
+  useEffect(() => screenReader.subscribe(setEnabled), [screenReader]);
+  return isEnabled;
 }
+
+/** A page that cannot be read also fails to render, which reports the error. */
+function usePageLines(session, pageIndex) {
+  const [textLayer, setTextLayer] = useState({text: '', boxes: []});
+  useEffect(() => {
+    session.getTextLayer(pageIndex).then(setTextLayer, noop);
+  }, [session, pageIndex]);
+  return getTextLines(textLayer).map(({start, end, rect}) => ({
+    start,
+    rect,
+    text: textLayer.text.slice(start, end),
+  }));
+}
+
+function SpokenText({text, rect, pageFrame, role}) {
+  const {x: left, y: top, width, height} = getRectFrame(rect, pageFrame);
+  return (
+    <View
+      accessible
+      role={role}
+      aria-label={text}
+      style={[styles.text, {left, top, width, height}]}
+    />
+  );
+}
+
+const SpokenPage = observer(function SpokenPage({reader, pageIndex}) {
+  const {t} = useTranslation();
+  const lines = usePageLines(reader.session, pageIndex);
+  const pageFrame = reader.viewport.getContentFrame(pageIndex);
+  return (
+    <>
+      <SpokenText
+        role="heading"
+        text={t('common.pageNumber', {number: pageIndex + 1})}
+        rect={HEADING_RECT}
+        pageFrame={pageFrame}
+      />
+      {lines.map(({start, text, rect}) => (
+        <SpokenText key={start} text={text} rect={rect} pageFrame={pageFrame} />
+      ))}
+    </>
+  );
+});
+
+/** While a screen reader is on, puts an invisible element over each line. */
+export default function PageText(props) {
+  return useScreenReaderEnabled() && <SpokenPage {...props} />;
+}
+
+const styles = StyleSheet.create({text: {position: 'absolute'}});

@@ -18,8 +18,8 @@ export const Driver = Object.freeze({
   NONE: 'none',
 });
 
-// Android clamps scrollTo to the content that is mounted, and React's commit
-// can reach the UI thread some frames after the command. So it is repeated.
+// scrollTo is clamped to the content that is mounted, and React's commit can
+// reach the UI thread some frames after the command. So it is repeated.
 const MAX_SCROLL_ATTEMPT_COUNT = 60;
 
 /** Native offsets are whole pixels, and 32-bit floats on Android. */

@@ -9,7 +9,7 @@ const FINGER_PRESSURE = 0.5;
  * finger cancels the stroke. It belongs on the ScrollView's content, and
  * `isStroking` is a shared value for its state, initially false.
  */
-export function createFingerDrawing(camera, onInput, {isStroking}) {
+export function createFingerDrawing(camera, onInput, isStroking) {
   function sendInput(phase, [touch]) {
     'worklet';
     if (phase !== 'begin' && !isStroking.get()) {

@@ -30,8 +30,7 @@ export function useViewportGestures({
   isLocked,
   isFingerDrawing,
 }) {
-  const touchCenter = useSharedValue(null);
-  const anchor = useSharedValue(null);
+  const pinchState = useSharedValue({});
   const isStroking = useSharedValue(false);
 
   return useMemo(() => {
@@ -40,9 +39,11 @@ export function useViewportGestures({
     const canDraw = !isLocked && isFingerDrawing;
 
     const scrollView = Gesture.Native();
-    const drawing = createFingerDrawing(camera, reader.ink.handleInput, {
+    const drawing = createFingerDrawing(
+      camera,
+      reader.ink.handleInput,
       isStroking,
-    })
+    )
       .enabled(canDraw)
       .blocksExternalGesture(scrollView);
     const content = createHorizontalPan(camera)
@@ -50,7 +51,7 @@ export function useViewportGestures({
       .simultaneousWithExternalGesture(scrollView);
     const viewport = Gesture.Race(
       Gesture.Simultaneous(
-        createPinch(camera, setCamera, {touchCenter, anchor})
+        createPinch(camera, setCamera, pinchState)
           .enabled(!isLocked)
           .simultaneousWithExternalGesture(scrollView, content, drawing),
         createTwoFingerPan(camera)
@@ -64,13 +65,5 @@ export function useViewportGestures({
       ),
     );
     return {viewport, scrollView, content, drawing};
-  }, [
-    anchor,
-    camera,
-    isFingerDrawing,
-    isLocked,
-    isStroking,
-    reader,
-    touchCenter,
-  ]);
+  }, [camera, isFingerDrawing, isLocked, isStroking, reader, pinchState]);
 }

@@ -26,49 +26,64 @@ function getZoom(camera) {
   return camera.contentWidth.get() / camera.bounds.get().width;
 }
 
+function commitZoom(camera, onZoomEnd, result) {
+  'worklet';
+  camera.driver.set(Driver.NONE);
+  scheduleOnRN(onZoomEnd, result);
+}
+
 /**
  * Keeps the point of the page that was between the fingers between them.
- * `touchCenter` and `anchor` are shared values for its state, initially null.
+ * `state` is a shared value that holds an object, initially empty.
  */
-export function createPinch(camera, onZoomEnd, {touchCenter, anchor}) {
+export function createPinch(camera, onZoomEnd, state) {
+  function updateState(fields) {
+    'worklet';
+    state.set({...state.get(), ...fields});
+  }
+
+  function zoomAround(viewportPoint, scale) {
+    'worklet';
+    const anchor = state.get().anchor ?? {
+      layoutPoint: getLayoutPoint(camera.get(), viewportPoint),
+      baseZoom: getZoom(camera) / scale,
+    };
+    const {layoutPoint, baseZoom} = anchor;
+    const zoom = snapZoom(baseZoom * scale);
+    updateState({anchor, isZooming: true});
+    camera.driver.set(Driver.ZOOM);
+    camera.set(
+      createAnchoredCamera(
+        {zoom, layoutPoint, viewportPoint},
+        camera.bounds.get(),
+      ),
+    );
+  }
+
   return Gesture.Pinch()
+    .onTouchesDown(() => {
+      // A finger that lands again during a pinch must not move the page.
+      updateState({anchor: null, touchCenter: null});
+    })
     .onTouchesMove(({allTouches: [first, second]}) => {
       if (second) {
         const x = (first.x + second.x) / 2;
         const y = (first.y + second.y) / 2;
-        touchCenter.set({x, y});
+        updateState({touchCenter: {x, y}});
       }
     })
     .onUpdate(({scale, focalX, focalY, numberOfPointers}) => {
-      const isZooming = anchor.get() !== null || isZoomIntended(scale);
-      if (numberOfPointers === 1 || !isZooming) {
-        return;
+      const {isZooming, touchCenter} = state.get();
+      if (numberOfPointers !== 1 && (isZooming || isZoomIntended(scale))) {
+        // A pinch on a trackpad has a focal point but no touches.
+        zoomAround(touchCenter ?? {x: focalX, y: focalY}, scale);
       }
-      // A pinch on a trackpad has a focal point but no touches.
-      const viewportPoint = touchCenter.get() ?? {x: focalX, y: focalY};
-      if (anchor.get() === null) {
-        camera.driver.set(Driver.ZOOM);
-        anchor.set({
-          layoutPoint: getLayoutPoint(camera.get(), viewportPoint),
-          baseZoom: getZoom(camera) / scale,
-        });
-      }
-      const {layoutPoint, baseZoom} = anchor.get();
-      const zoom = snapZoom(baseZoom * scale);
-      camera.set(
-        createAnchoredCamera(
-          {zoom, layoutPoint, viewportPoint},
-          camera.bounds.get(),
-        ),
-      );
     })
     .onFinalize(() => {
-      if (anchor.get() !== null) {
-        camera.driver.set(Driver.NONE);
-        scheduleOnRN(onZoomEnd, camera.get());
+      if (state.get().isZooming) {
+        commitZoom(camera, onZoomEnd, camera.get());
       }
-      anchor.set(null);
-      touchCenter.set(null);
+      state.set({});
     });
 }
 
@@ -79,24 +94,21 @@ export function createDoubleTap(camera, onZoomEnd) {
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onStart(({x, y}) => {
       const viewportPoint = {x, y};
+      const layoutPoint = getLayoutPoint(camera.get(), viewportPoint);
+      const zoom = getDoubleTapZoom(getZoom(camera));
       const target = createAnchoredCamera(
-        {
-          zoom: getDoubleTapZoom(getZoom(camera)),
-          layoutPoint: getLayoutPoint(camera.get(), viewportPoint),
-          viewportPoint,
-        },
+        {zoom, layoutPoint, viewportPoint},
         camera.bounds.get(),
       );
       camera.driver.set(Driver.ZOOM);
-      camera.set({
-        contentWidth: withTiming(target.contentWidth, ZOOM_TIMING),
-        x: withTiming(target.x, ZOOM_TIMING),
-        y: withTiming(target.y, ZOOM_TIMING, isFinished => {
+      camera.offsetX.set(withTiming(target.x, ZOOM_TIMING));
+      camera.offsetY.set(withTiming(target.y, ZOOM_TIMING));
+      camera.contentWidth.set(
+        withTiming(target.contentWidth, ZOOM_TIMING, isFinished => {
           if (isFinished) {
-            camera.driver.set(Driver.NONE);
-            scheduleOnRN(onZoomEnd, target);
+            commitZoom(camera, onZoomEnd, target);
           }
         }),
-      });
+      );
     });
 }
