@@ -28,15 +28,8 @@ const NUMBERING_ORDER = [
 /** Points. A box raises a heading above an unboxed one of the next size. */
 const BOX_PROMINENCE = 1.5;
 
-/** Points. At equal sizes, `1.` is above a bullet or an unnumbered title. */
-const NUMBER_PROMINENCE = 0.25;
-
-function getProminence(heading) {
-  return (
-    Math.round(heading.fontSize) +
-    (heading.isBoxed ? BOX_PROMINENCE : 0) +
-    (hasMarker(heading, MarkerKind.NUMBER) ? NUMBER_PROMINENCE : 0)
-  );
+function getProminence({fontSize, isBoxed}) {
+  return Math.round(fontSize) + (isBoxed ? BOX_PROMINENCE : 0);
 }
 
 function isDivision(heading) {
@@ -60,7 +53,10 @@ function isSubordinate(heading, other) {
   const otherOrder = NUMBERING_ORDER.indexOf(other.marker?.kind);
   const difference = getProminence(heading) - getProminence(other);
   if (order < 0 || otherOrder < 0) {
-    return difference <= 0;
+    const isNumberAfterBullet =
+      hasMarker(heading, MarkerKind.NUMBER) &&
+      hasMarker(other, MarkerKind.SQUARE_BULLET);
+    return difference < 0 || (difference === 0 && !isNumberAfterBullet);
   }
   return order > otherOrder || (difference < 0 && !isDivision(heading));
 }

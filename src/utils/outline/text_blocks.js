@@ -61,14 +61,14 @@ function groupLines(lines) {
   return groups;
 }
 
-/** A box with a numbered title and a subtitle counts as two title tables. */
-function splitSubtitle(lines) {
+/** A title table may hold a subtitle under its numbered title. */
+function removeSubtitle(lines) {
   const [first] = lines;
   const hasSubtitle =
     lines.length === 2 &&
     !isLoneMarker(first) &&
     parseMarker(first.text)?.ordinal > 0;
-  return hasSubtitle ? lines.map(line => [line]) : [lines];
+  return hasSubtitle ? [first] : lines;
 }
 
 /** One paragraph, or a marker's cell and a title of up to two paragraphs. */
@@ -131,7 +131,7 @@ export function createTextBlocks(pages) {
   const blocksByPage = pages.map((lines, pageIndex) =>
     sortPageBlocks(
       groupLines(lines)
-        .flatMap(splitSubtitle)
+        .map(removeSubtitle)
         .map(group => createBlock(group, pageIndex)),
     ),
   );
