@@ -41,8 +41,6 @@ function ThumbnailCell({reader, pageIndex, onSelect}) {
       style={styles.cell}>
       <View style={[styles.outline, isCurrent && styles.currentOutline]}>
         <PagePreview
-          // The list recycles cells, which must not show another page's image.
-          key={pageIndex}
           session={session}
           pageIndex={pageIndex}
           pageSize={pageSize}
@@ -66,7 +64,7 @@ function ThumbnailCell({reader, pageIndex, onSelect}) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  cell: {alignItems: 'center', paddingTop: 2, paddingBottom: 10},
+  cell: {alignItems: 'center', paddingTop: 10, paddingBottom: 4},
   outline: {borderWidth: 3, borderRadius: 8, borderColor: 'transparent'},
   currentOutline: {borderColor: colors.accent},
   caption: {flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 4},

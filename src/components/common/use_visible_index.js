@@ -2,13 +2,19 @@ import {useEffect, useRef, useState} from 'react';
 
 const NO_SCROLL_ANCHOR = {disabled: true};
 
+/** The rows at both ends may be cut off. They move only as far as needed. */
 function scrollIntoView(list, index) {
   const {startIndex, endIndex} = list.computeVisibleIndices();
+  const scrollTo = viewPosition =>
+    list.scrollToIndex({index, viewPosition, animated: false});
   if (index === 0) {
     list.scrollToOffset({offset: 0, animated: false});
-  } else if (index <= startIndex || index >= endIndex) {
-    // The rows at both ends may be only partly visible.
-    list.scrollToIndex({index, viewPosition: 0.5, animated: false});
+  } else if (index === startIndex) {
+    scrollTo(0);
+  } else if (index === endIndex) {
+    scrollTo(1);
+  } else if (index < startIndex || index > endIndex) {
+    scrollTo(0.5);
   }
 }
 

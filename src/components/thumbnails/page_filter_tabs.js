@@ -40,7 +40,6 @@ export default function PageFilterTabs({selectedFilter, onSelect}) {
 const useStyles = createThemedStyles(({colors, isDark}) => ({
   tabs: {
     flexDirection: 'row',
-    margin: 12,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },

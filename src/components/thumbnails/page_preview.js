@@ -1,31 +1,43 @@
 import noop from 'lodash/noop';
-import {useEffect, useState} from 'react';
+import {useMemo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {RenderPriority} from '../../api/RenderQueue';
 import {createThemedStyles, useTheme} from '../context/theme';
 import StrokePreview from '../ink/stroke_preview';
 import PageTint from '../reader/page_tint';
+import {useImageUri} from '../reader/use_image_uri';
 
 /** Text in a preview is too small to read, so a denser screen gains nothing. */
 const PIXEL_RATIO = 2;
 const CORNER_RADIUS = 5;
 
 /** A page that fails to render stays blank here. The Reader offers Retry. */
-function usePreviewUri(session, pageIndex, scale) {
-  const {isDark} = useTheme();
-  const [uri, setUri] = useState(null);
-
-  useEffect(() => {
-    const abortController = new AbortController();
-    const {signal} = abortController;
-    const priority = RenderPriority.THUMBNAIL;
-    session
-      .requestImage({pageIndex, scale, isDark, priority, signal})
-      .then(setUri, noop);
-    return () => abortController.abort();
-  }, [session, pageIndex, scale, isDark]);
-
-  return uri;
+function PreviewImage({session, pageIndex, scale, isDark}) {
+  const image = useMemo(
+    () => ({pageIndex, scale, isDark}),
+    [pageIndex, scale, isDark],
+  );
+  const {uri, handleLoadError} = useImageUri({
+    session,
+    image,
+    priority: RenderPriority.THUMBNAIL,
+    onError: noop,
+  });
+  if (!uri) {
+    return null;
+  }
+  return (
+    <>
+      <Image
+        testID="preview-image"
+        source={{uri}}
+        resizeMode="stretch"
+        onError={handleLoadError}
+        style={StyleSheet.absoluteFill}
+      />
+      <PageTint />
+    </>
+  );
 }
 
 /** A small themed image of a page, with its ink. */
@@ -37,21 +49,20 @@ export default function PagePreview({
   strokes,
 }) {
   const styles = useStyles();
+  const {isDark} = useTheme();
   const displayScale = width / pageSize.width;
-  const uri = usePreviewUri(session, pageIndex, displayScale * PIXEL_RATIO);
+  const scale = displayScale * PIXEL_RATIO;
   const height = Math.round(pageSize.height * displayScale);
   return (
-    <View aria-busy={!uri} style={[styles.page, {width, height}]}>
-      {uri && (
-        <>
-          <Image
-            source={{uri}}
-            resizeMode="stretch"
-            style={StyleSheet.absoluteFill}
-          />
-          <PageTint />
-        </>
-      )}
+    <View style={[styles.page, {width, height}]}>
+      <PreviewImage
+        // A recycled list cell must not show the image of its previous page.
+        key={`${pageIndex}/${scale}/${isDark}`}
+        session={session}
+        pageIndex={pageIndex}
+        scale={scale}
+        isDark={isDark}
+      />
       {strokes.length > 0 && (
         <StrokePreview strokes={strokes} pageSize={pageSize} width={width} />
       )}

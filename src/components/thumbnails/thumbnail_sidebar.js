@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import Animated, {FadeInLeft} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS, SHADOW, SIDEBAR_WIDTH} from '../../theme/tokens';
 import EmptyState from '../common/empty_state';
@@ -43,7 +44,9 @@ function ThumbnailSidebar({reader, isDocked}) {
       aria-label={t('navigation.thumbnails.title')}
       entering={ENTERING}
       style={[styles.sidebar, !isDocked && styles.overlaid]}>
-      <PageFilterTabs selectedFilter={filter} onSelect={setFilter} />
+      <View style={styles.header}>
+        <PageFilterTabs selectedFilter={filter} onSelect={setFilter} />
+      </View>
       {pageIndexes.length > 0 ? (
         <ThumbnailList
           key={filter.name}
@@ -70,6 +73,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  header: {padding: 10, borderBottomWidth: 1, borderColor: colors.border},
   overlaid: {
     position: 'absolute',
     top: 0,
