@@ -1,0 +1,70 @@
+import {ErrorCode, getErrorCode} from '../utils/errors';
+import {assertFields} from '../utils/package/validation';
+import {isPackage} from '../utils/sync/drive_entries';
+import {parseTombstone} from '../utils/sync/tombstone';
+
+async function readTombstone({environment}, entry, path) {
+  const text = await environment.fileSystem.readText(path);
+  return {vector: parseTombstone(entry.documentId, text)};
+}
+
+async function readPackage(options, entry, path) {
+  const {environment, stagingDirectory, expectedHash} = options;
+  const {device, fileSystem, packageArchive} = environment;
+  const directory = `${stagingDirectory}/${device.createUuid()}`;
+  await fileSystem.createDirectory(directory);
+  const contents = await packageArchive.extractPackage(path, directory);
+  // The name only suggests the document. The manifest identifies it.
+  assertFields('manifest', contents.manifest, {
+    documentId: value => value === entry.documentId,
+    contentHash: value => !expectedHash || value === expectedHash,
+  });
+  return {vector: contents.version.annotationSet.versionVector, contents};
+}
+
+async function parseFile(options, entry, path) {
+  const readFile = isPackage(entry) ? readPackage : readTombstone;
+  try {
+    return await readFile(options, entry, path);
+  } catch (error) {
+    if (getErrorCode(error) === ErrorCode.FILE_UNREADABLE) {
+      return {invalidSinceMs: Date.now()};
+    }
+    throw error;
+  }
+}
+
+async function downloadIfPresent({session, onProgress}, entry) {
+  try {
+    return await session.downloadFile(entry, onProgress);
+  } catch (error) {
+    if (getErrorCode(error) === ErrorCode.FILE_NOT_FOUND) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/**
+ * Downloads and validates one DriveEntry.
+ *
+ * @param {object} options `environment`, `session`, `onProgress`, and:
+ * @param {string} options.stagingDirectory Receives a package's files.
+ * @param {string} [options.expectedHash] The contentHash of the local copy.
+ * @returns {Promise<?object>} A RemoteFile, or null if the file is gone.
+ */
+export async function readRemoteFile(options, entry) {
+  const {fileSystem} = options.environment;
+  const path = await downloadIfPresent(options, entry);
+  if (!path) {
+    return null;
+  }
+  try {
+    const {sizeBytes} = await fileSystem.getFileInfo(path);
+    // Some Android providers list no size.
+    const isHintStale = entry.sizeBytes > 0 && entry.sizeBytes !== sizeBytes;
+    return {...entry, isHintStale, ...(await parseFile(options, entry, path))};
+  } finally {
+    await fileSystem.remove(path);
+  }
+}

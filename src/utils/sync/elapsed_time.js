@@ -1,0 +1,18 @@
+const MINUTE_MS = 60 * 1000;
+
+// From the largest unit to the smallest.
+const UNIT_DURATIONS_MS = [
+  ['days', 24 * 60 * MINUTE_MS],
+  ['hours', 60 * MINUTE_MS],
+  ['minutes', MINUTE_MS],
+];
+
+/** Rounds down to whole units. Under a minute, the unit is `now`. */
+export function roundElapsedTime(elapsedMs) {
+  const match = UNIT_DURATIONS_MS.find(([, unitMs]) => elapsedMs >= unitMs);
+  if (!match) {
+    return {unit: 'now', count: 0};
+  }
+  const [unit, unitMs] = match;
+  return {unit, count: Math.floor(elapsedMs / unitMs)};
+}
