@@ -9,19 +9,49 @@ const TRANSFORMED_PACKAGES = [
   'crypto-es',
   'lucide-react-native',
   'mobx',
+  'pretendard',
   'standard-navigation',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const SHARED_OPTIONS = {
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/modules'],
-  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
-  testTimeout: 60000,
   setupFiles: ['<rootDir>/__tests__/support/setup.js'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Runs __tests__/device against the real libraries' JavaScript for `platform`. */
+function createDeviceProject(platform) {
+  return {
+    ...SHARED_OPTIONS,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/__tests__/device/*.test.js',
+      `<rootDir>/__tests__/device/${platform}/*.test.js`,
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/device/native_modules.js',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/device/'],
+    },
+    createDeviceProject('ios'),
+    createDeviceProject('android'),
   ],
 };

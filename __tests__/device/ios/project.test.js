@@ -1,0 +1,23 @@
+import {version} from '../../../package.json';
+import {readProjectFile} from '../../support/device/local_module';
+
+test('both build configurations have the version of package.json', () => {
+  const project = readProjectFile('ios/Galpi.xcodeproj/project.pbxproj');
+
+  expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([
+    version,
+    version,
+  ]);
+});
+
+test('the privacy manifest declares no collected data', () => {
+  expect(readProjectFile('ios/Galpi/PrivacyInfo.xcprivacy')).toMatch(
+    /<key>NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/,
+  );
+});
+
+test('a device backup includes the Library records', () => {
+  expect(readProjectFile('ios/Galpi/Info.plist')).toMatch(
+    /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+  );
+});
