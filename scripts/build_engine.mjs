@@ -32,7 +32,7 @@ async function bundleScript(entryPath) {
     entryPoints: [entryPath],
     bundle: true,
     format: 'iife',
-    target: ['chrome103', 'safari16.4'],
+    target: ['chrome97', 'safari16.4'],
     define: {'import.meta.url': 'location.href'},
     minify: true,
     write: false,

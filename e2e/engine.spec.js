@@ -1,0 +1,188 @@
+import {
+  countDarkPixels,
+  createPictureHwp,
+  cropPixels,
+  getColor,
+  killEngine,
+  openInRenderer,
+  renderPixels,
+} from './support/engine';
+import {expect, test} from './support/fixtures';
+import {createPdfFile} from './support/pdf_files';
+import {getPageIndicator, goToPage, setZoom} from './support/reader';
+import {createFile, readSample} from './support/samples';
+
+const INVERSION_MATRIX = [
+  [-1, 0, 0, 0, 1],
+  [0, -1, 0, 0, 1],
+  [0, 0, -1, 0, 1],
+  [0, 0, 0, 1, 0],
+].flat();
+
+test('the same page renders again after the engine is killed while reading', async ({
+  app,
+}) => {
+  await app.openSample('report');
+  await goToPage(app, 5);
+
+  await killEngine(app);
+  await setZoom(app, 3);
+
+  await app.waitForSharpPage(4);
+  await expect(getPageIndicator(app)).toHaveText('5 / 10');
+});
+
+test('a request is answered although the engine is killed while it runs', async ({
+  app,
+}) => {
+  const report = await openInRenderer(app, readSample('report'));
+
+  const [text] = await report.evaluate(openDocument => {
+    const {host} = window.galpi.environment.engineClient.getConnection();
+    const frame = document.querySelector('iframe[title="engine"]');
+    host.postMessage = () => frame.dispatchEvent(new Event('terminate'));
+    return openDocument.getPageTexts(7, 1);
+  });
+
+  expect(text).toContain('4. 예산과 인력\n가. 예산 편성');
+});
+
+test('a timeout ends an engine that is in an endless loop', async ({
+  app,
+  page,
+}) => {
+  const report = await openInRenderer(app, readSample('report'));
+  await page
+    .frame({url: /\/\/engine-/})
+    .evaluate("addEventListener('message', () => { for (;;); }, true)");
+
+  const errorCode = await report.evaluate(openDocument =>
+    openDocument
+      .sendRequest('getOutline', {}, {timeoutMs: 1000})
+      .catch(error => error.code),
+  );
+  const outline = await report.evaluate(openDocument =>
+    openDocument.getOutline(),
+  );
+
+  expect(errorCode).toBe('ENGINE_FAILED');
+  expect(outline[0]).toEqual({title: '1. 2026년 평가', level: 1, pageIndex: 1});
+});
+
+for (const sampleName of ['report', 'form', 'review']) {
+  test(`a region of the ${sampleName} sample matches its full page`, async ({
+    app,
+  }) => {
+    const sample = await openInRenderer(app, readSample(sampleName));
+    const region = {x: 101, y: 123, width: 300, height: 300};
+    const expected = cropPixels(await renderPixels(sample, 0), region);
+
+    const actual = await renderPixels(sample, 0, {region});
+
+    expect(countDarkPixels(actual)).toBeGreaterThan(100);
+    // Antialiasing may round differently.
+    expect(
+      actual.data.filter(
+        (value, index) => Math.abs(value - expected.data[index]) > 8,
+      ),
+    ).toHaveLength(0);
+  });
+
+  test(`the first half of the ${sampleName} sample is unreadable`, async ({
+    app,
+  }) => {
+    const {name, buffer} = readSample(sampleName);
+    const file = createFile(name, buffer.subarray(0, buffer.length / 2));
+
+    await expect(openInRenderer(app, file)).rejects.toThrow('FILE_UNREADABLE');
+  });
+}
+
+test('a picture that loads asynchronously is in the first image', async ({
+  app,
+}) => {
+  const hwp = await openInRenderer(app, await createPictureHwp());
+
+  expect(getColor(await renderPixels(hwp, 0), 150, 150)).toEqual([255, 0, 0]);
+});
+
+test('a picture with the grayscale effect is gray', async ({app}) => {
+  const hwp = await openInRenderer(
+    app,
+    await createPictureHwp({effect: 'GrayScale'}),
+  );
+
+  expect(getColor(await renderPixels(hwp, 0), 150, 150)).toEqual([54, 54, 54]);
+});
+
+test('a colour matrix applies to the paper and to pictures', async ({app}) => {
+  const hwp = await openInRenderer(app, await createPictureHwp());
+
+  const image = await renderPixels(hwp, 0, {colorMatrix: INVERSION_MATRIX});
+
+  expect(getColor(image, 0, 0)).toEqual([0, 0, 0]);
+  expect(getColor(image, 150, 150)).toEqual([0, 255, 255]);
+});
+
+for (const rotation of [0, 90, 180, 270]) {
+  test(`a box covers its character on a cropped page rotated by ${rotation}°`, async ({
+    app,
+  }) => {
+    const pages = [{text: 'H', rotation, cropBox: [50, 300, 550, 800]}];
+    const pdf = await openInRenderer(
+      app,
+      await createPdfFile('Rotated.pdf', pages),
+    );
+    const image = await renderPixels(pdf, 0);
+
+    const {boxes} = await pdf.evaluate(openDocument =>
+      openDocument.getTextLayer(0),
+    );
+
+    const [x, y, width, height] = boxes.map(value =>
+      Math.round((value * 500) / 10000),
+    );
+    expect(Math.max(width, height)).toBeLessThan(36);
+    expect(countDarkPixels(cropPixels(image, {x, y, width, height}))).toBe(
+      countDarkPixels(image),
+    );
+  });
+}
+
+test('a password with quotes and markup opens its PDF', async ({app}) => {
+  const userPassword = '"\');</script>\\../%s';
+  const file = await createPdfFile('Locked.pdf', [{text: 'Budget'}], {
+    userPassword,
+  });
+
+  const pdf = await openInRenderer(app, file, userPassword);
+
+  expect(
+    await pdf.evaluate(openDocument => openDocument.getPageTexts(0, 1)),
+  ).toEqual(['Budget']);
+});
+
+test('PDF text keeps the hyphen and the break at a line end', async ({app}) => {
+  const file = await createPdfFile('Lines.pdf', [
+    {text: 'The bud-\nget\ngrew'},
+  ]);
+
+  const pdf = await openInRenderer(app, file);
+
+  expect(
+    await pdf.evaluate(openDocument => openDocument.getPageTexts(0, 1)),
+  ).toEqual(['The bud-\nget\ngrew']);
+});
+
+test('a missing serif font is replaced with a serif font', async ({app}) => {
+  const report = await openInRenderer(app, readSample('report'));
+
+  const substitutions = await report.evaluate(openDocument =>
+    openDocument.getFontSubstitutions(),
+  );
+
+  expect(substitutions).toContainEqual({
+    requestedFont: '함초롬바탕',
+    usedFont: expect.stringMatching(/Serif|Myungjo|Batang/),
+  });
+});
