@@ -51,6 +51,16 @@ test('Previous wraps from the first match to the last', async () => {
   expect(reader.currentPageIndex).toBe(4);
 });
 
+test('the return control leads to the page where typing began', async () => {
+  const {reader, search} = await openSearch();
+
+  await typeQuery(search, 'budget');
+  await typeQuery(search, 'budget n');
+  reader.returnFromJump();
+
+  expect(reader.currentPageIndex).toBe(0);
+});
+
 test('a new query cancels the jump of the old one', async () => {
   const {reader, search} = await openSearch();
 

@@ -56,12 +56,10 @@ export function convertRectToBox({x, y, w, h}) {
   return [x, y, w, h].map(value => Math.round(value * PAGE_UNITS));
 }
 
-/** Fakes the clock from launch on. Promises keep running without it. */
+/** Fakes the clock from launch on. Flows settle in microtasks, which stay real. */
 export function installFakeClock() {
   beforeEach(() => {
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    });
+    jest.useFakeTimers({doNotFake: ['queueMicrotask']});
   });
   afterEach(() => jest.useRealTimers());
 }

@@ -129,6 +129,15 @@ test.each([
   },
 );
 
+test('a caret beyond a short line is at the end of that line', () => {
+  const textLayer = createTextLayer(
+    ['a long line', 1000, 1000],
+    ['end', 1000, 1300],
+  );
+
+  expect(findCaretOffset(textLayer, {x: 0.3, y: 0.14}, PAGE_SIZE)).toBe(14);
+});
+
 test('a caret never splits a surrogate pair', () => {
   const textLayer = createTextLayer(['a😀b', 1000, 1000]);
 

@@ -9,6 +9,13 @@ function getPoint(columnIndex, lineIndex = 0) {
   };
 }
 
+/** On screen, a character is 19.5 points wide and lines are 41 points apart. */
+function dragHandle(selection, edge, columnCount, lineCount) {
+  selection.beginDrag(edge, {x: 0, y: 0});
+  selection.dragTo({x: columnCount * 19.5, y: lineCount * 41});
+  selection.endDrag();
+}
+
 async function selectSecondWord(
   content = {pages: ['one two three\nfour two']},
 ) {
@@ -42,18 +49,20 @@ test('a tap cancels a long press that is still reading the page', async () => {
 });
 
 test.each([
-  ['extends to the next line', 'end', getPoint(3.4, 1), 'two three\nfour'],
-  ['extends backwards', 'start', getPoint(-3), 'one two'],
-  ['may cross the other handle', 'start', getPoint(12.4), 'three'],
-  ['never empties the selection', 'end', getPoint(3.6), 'two'],
-])('a dragged handle %s', async (_, edge, point, expectedText) => {
-  const {selection} = await selectSecondWord();
+  ['extends to the next line', 'end', -3, 1, 'two three\nfour'],
+  ['extends backwards', 'start', -7, 0, 'one two'],
+  ['may cross the other handle', 'start', 9, 0, 'three'],
+  ['never empties the selection', 'end', -3, 0, 'two'],
+])(
+  'a dragged handle %s',
+  async (_, edge, columnCount, lineCount, expectedText) => {
+    const {selection} = await selectSecondWord();
 
-  selection.beginDrag(edge);
-  selection.dragTo(point);
+    dragHandle(selection, edge, columnCount, lineCount);
 
-  expect(selection.text).toBe(expectedText);
-});
+    expect(selection.text).toBe(expectedText);
+  },
+);
 
 test.each([
   ['Plan.pdf', '올해 도서관의 예산안'],
@@ -64,8 +73,7 @@ test.each([
     const pages = ['1) 가 올해 도서관의 예\n산안'];
     const {services, selection} = await selectSecondWord({name, pages});
     const setText = jest.spyOn(services.clipboard, 'setText');
-    selection.beginDrag('end');
-    selection.dragTo(getPoint(2, 1));
+    dragHandle(selection, 'end', 0, 1);
 
     selection.copyText();
 
@@ -75,8 +83,7 @@ test.each([
 
 test('Highlight adds one highlighter stroke for each line', async () => {
   const {reader, selection} = await selectSecondWord();
-  selection.beginDrag('end');
-  selection.dragTo(getPoint(3, 1));
+  dragHandle(selection, 'end', 0, 1);
 
   selection.highlightText();
 

@@ -57,7 +57,6 @@ function SearchPanel({reader, isDocked}) {
           defaultValue={search.query}
           maxLength={MAX_QUERY_LENGTH}
           autoFocus={search.isFocusRequested}
-          selectTextOnFocus
           blurOnSubmit={false}
           onChangeText={search.setQuery}
           onSubmitEditing={submitQuery}

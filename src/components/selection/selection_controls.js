@@ -33,7 +33,7 @@ function SelectionControls({reader}) {
       {getHandles(selection.lines, pageFrame).map(({edge, knob}) => (
         <SelectionHandle
           key={edge}
-          reader={reader}
+          selection={selection}
           edge={edge}
           {...moveToViewport(knob)}
         />

@@ -28,6 +28,16 @@ function isAtOrAfter(match, {pageIndex, matchOffset}) {
     : match.page.pageIndex > pageIndex;
 }
 
+/** A match without geometry is represented by the top of its page. */
+async function findMatchRect(session, match) {
+  const {start, end} = getMatchRange(match);
+  const rects = await session.getTextLayer(match.page.pageIndex).then(
+    textLayer => getRangeRects(textLayer, start, end),
+    () => [],
+  );
+  return rects[0] ?? {x: 0, y: 0, w: 1, h: 0};
+}
+
 /** Search in the open document. */
 export default types
   .model('Search', {text: types.optional(SearchText, {})})
@@ -70,37 +80,33 @@ export default types
     },
   }))
   .actions(self => {
-    const revealMatch = flow(function* (match) {
+    // The last jump that typing caused.
+    let typedJump = null;
+
+    const revealMatch = flow(function* (index, {isTyped} = {}) {
+      self.currentIndex = index;
+      const match = self.currentMatch;
       const reader = getRoot(self);
-      const {pageIndex} = match.page;
-      // Without geometry, the jump still reaches the page.
-      const textLayer = yield reader.session
-        .getTextLayer(pageIndex)
-        .catch(() => null);
+      const rect = yield findMatchRect(reader.session, match);
       yield when(() => reader.viewport.hasLayout);
       if (!self.isOpen || match !== self.currentMatch) {
         return;
       }
-      const {start, end} = getMatchRange(match);
-      const [rect] = textLayer ? getRangeRects(textLayer, start, end) : [];
-      if (rect) {
-        reader.revealRect(pageIndex, rect);
-      } else {
-        reader.goToPage(pageIndex);
+      const {lastJump} = reader;
+      reader.revealRect(match.page.pageIndex, rect);
+      // Each keystroke jumps, but the user wants to return to before the first.
+      if (isTyped && lastJump && lastJump === typedJump) {
+        reader.recordJump(lastJump.origin);
       }
+      typedJump = isTyped ? reader.lastJump : null;
     });
-
-    function setCurrentIndex(index) {
-      self.currentIndex = index;
-      return revealMatch(self.currentMatch);
-    }
 
     function selectInitialMatch() {
       const index = self.matches.findIndex(match =>
         isAtOrAfter(match, self.startPosition),
       );
       if (index >= 0 || self.status === SearchStatus.COMPLETE) {
-        setCurrentIndex(Math.max(index, 0));
+        revealMatch(Math.max(index, 0), {isTyped: true});
       }
     }
 
@@ -200,7 +206,7 @@ export default types
         const matchCount = self.matches.length;
         if (matchCount > 0) {
           self.isCollapsed = true;
-          yield setCurrentIndex((index + matchCount) % matchCount);
+          yield revealMatch((index + matchCount) % matchCount);
         }
       }),
 

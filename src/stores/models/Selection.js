@@ -4,6 +4,7 @@ import {MAX_QUERY_LENGTH} from '../../utils/search/pattern';
 import {getRangeLines, getTextLines} from '../../utils/text/geometry';
 import {findCaretOffset, findGlyph} from '../../utils/text/hit_test';
 import {findLineBreaks, getRangeText} from '../../utils/text/range_text';
+import {getHandles} from '../../utils/text/selection_layout';
 import {getWordRange} from '../../utils/text/word_range';
 
 // On-screen points. A long press between two lines still selects a word.
@@ -17,8 +18,8 @@ export default types
     textLayer: null,
     lineBreaks: [],
     range: null,
-    // The end of `range` that stays while the other end is dragged.
-    anchorOffset: null,
+    // {anchorOffset, caret, touchOrigin} at the start of a handle's drag.
+    drag: null,
     // The long press whose text layer is being read.
     pendingPoint: null,
   }))
@@ -27,7 +28,7 @@ export default types
       return self.range !== null;
     },
     get isDragging() {
-      return self.anchorOffset !== null;
+      return self.drag !== null;
     },
     get lines() {
       return self.isActive
@@ -43,9 +44,13 @@ export default types
   .actions(self => {
     const {clipboard, toast} = getEnv(self);
 
+    function getPageFrame(pageIndex) {
+      return getRoot(self).viewport.getPageFrame(pageIndex);
+    }
+
     function selectWord(textLayer, pagePoint) {
-      const {viewport, document} = getRoot(self);
-      const frame = viewport.getPageFrame(pagePoint.pageIndex);
+      const {document} = getRoot(self);
+      const frame = getPageFrame(pagePoint.pageIndex);
       const glyph = findGlyph(textLayer, pagePoint, frame, MAX_PRESS_DISTANCE);
       if (!glyph) {
         return;
@@ -79,27 +84,40 @@ export default types
         self.pageIndex = null;
         self.textLayer = null;
         self.range = null;
-        self.anchorOffset = null;
+        self.drag = null;
         self.pendingPoint = null;
       },
 
       /** @param {'start' | 'end'} edge The end of the range that will move. */
-      beginDrag(edge) {
-        if (self.isActive) {
-          const {start, end} = self.range;
-          self.anchorOffset = edge === 'start' ? end : start;
+      beginDrag(edge, touchOrigin) {
+        if (!self.isActive) {
+          return;
         }
+        const handles = getHandles(self.lines, getPageFrame(self.pageIndex));
+        self.drag = {
+          anchorOffset: edge === 'start' ? self.range.end : self.range.start,
+          caret: handles.find(handle => handle.edge === edge).caret,
+          touchOrigin,
+        };
       },
 
-      /** The dragged end may cross the anchor. The range is never left empty. */
-      dragTo(point) {
+      /**
+       * The caret moves as far as the finger does, which therefore never hides
+       * it. It may cross the anchor, but the range is never left empty.
+       */
+      dragTo(touchPoint) {
         if (!self.isDragging) {
           return;
         }
-        const pageSize = getRoot(self).pageSizes[self.pageIndex];
-        const offset = findCaretOffset(self.textLayer, point, pageSize);
-        const start = Math.min(offset, self.anchorOffset);
-        const end = Math.max(offset, self.anchorOffset);
+        const {anchorOffset, caret, touchOrigin} = self.drag;
+        const pageFrame = getPageFrame(self.pageIndex);
+        const point = {
+          x: (caret.x + touchPoint.x - touchOrigin.x) / pageFrame.width,
+          y: (caret.y + touchPoint.y - touchOrigin.y) / pageFrame.height,
+        };
+        const offset = findCaretOffset(self.textLayer, point, pageFrame);
+        const start = Math.min(offset, anchorOffset);
+        const end = Math.max(offset, anchorOffset);
         const hasChanged = start !== self.range.start || end !== self.range.end;
         if (
           hasChanged &&
@@ -110,7 +128,7 @@ export default types
       },
 
       endDrag() {
-        self.anchorOffset = null;
+        self.drag = null;
       },
 
       copyText() {

@@ -6,36 +6,51 @@ import {getGlyphs, getTextLines} from './geometry';
 // mark, or the vowel or final consonant of decomposed Hangul.
 const CONTINUATION_UNIT = /[\uDC00-\uDFFF\u0300-\u036F\u1160-\u11FF]/;
 
+// A caret in the row of a short line belongs to it, although a longer line of
+// the next row is nearer. Leaving a row costs this much more than moving along.
+const ROW_DISTANCE_WEIGHT = 100;
+
 /**
- * The distance from `point` to `rect`, 0 inside it. Both are normalized, and
- * the result is in the units of `pageSize`.
+ * The distance from `point` to `rect` along each axis, 0 inside it. Both are
+ * normalized, and the result is in the units of `pageSize`.
  */
-function getDistance({x, y, w, h}, point, pageSize) {
-  const distanceX = Math.max(x - point.x, 0, point.x - x - w);
-  const distanceY = Math.max(y - point.y, 0, point.y - y - h);
-  return Math.hypot(distanceX * pageSize.width, distanceY * pageSize.height);
+function getDistances({x, y, w, h}, point, {width, height}) {
+  return [
+    Math.max(x - point.x, 0, point.x - x - w) * width,
+    Math.max(y - point.y, 0, point.y - y - h) * height,
+  ];
+}
+
+/** A row reaches half a line's thickness beyond the line on both sides. */
+function getCaretDistance({rect, isVertical}, point, pageSize) {
+  const [distanceX, distanceY] = getDistances(rect, point, pageSize);
+  const rowDistance = isVertical
+    ? distanceX - (rect.w * pageSize.width) / 2
+    : distanceY - (rect.h * pageSize.height) / 2;
+  return distanceX + distanceY + ROW_DISTANCE_WEIGHT * Math.max(0, rowDistance);
 }
 
 /** Returns the item whose `rect` is nearest to `point`, within `maxDistance`. */
 export function findNearest(items, point, pageSize, maxDistance = Infinity) {
-  const getItemDistance = ({rect}) => getDistance(rect, point, pageSize);
-  const item = minBy(items, getItemDistance);
-  return item && getItemDistance(item) <= maxDistance ? item : null;
+  const getDistance = ({rect}) =>
+    Math.hypot(...getDistances(rect, point, pageSize));
+  const item = minBy(items, getDistance);
+  return item && getDistance(item) <= maxDistance ? item : null;
 }
 
-/** Returns the nearest character as {offset, rect, direction}, or null. */
+function findGlyphInLine(textLayer, {start, end}, point, pageSize) {
+  return findNearest(getGlyphs(textLayer, start, end), point, pageSize);
+}
+
+/** Returns the nearest character as {offset, rect}, or null. */
 export function findGlyph(textLayer, point, pageSize, maxDistance) {
   const lines = getTextLines(textLayer);
   const line = findNearest(lines, point, pageSize, maxDistance);
-  if (!line) {
-    return null;
-  }
-  const glyphs = getGlyphs(textLayer, line.start, line.end);
-  return {...findNearest(glyphs, point, pageSize), direction: line.direction};
+  return line && findGlyphInLine(textLayer, line, point, pageSize);
 }
 
 /** Moves an offset inside a character to that character's end. */
-export function alignToCharacter(text, offset) {
+function alignToCharacter(text, offset) {
   let alignedOffset = offset;
   while (CONTINUATION_UNIT.test(text.charAt(alignedOffset))) {
     alignedOffset++;
@@ -45,7 +60,11 @@ export function alignToCharacter(text, offset) {
 
 /** Returns the character boundary nearest to `point` on a page with text. */
 export function findCaretOffset(textLayer, point, pageSize) {
-  const {offset, rect, direction} = findGlyph(textLayer, point, pageSize);
+  const line = minBy(getTextLines(textLayer), candidate =>
+    getCaretDistance(candidate, point, pageSize),
+  );
+  const {direction} = line;
+  const {offset, rect} = findGlyphInLine(textLayer, line, point, pageSize);
   const {left, right} = getUprightEdges(rect, direction);
   const position = getUprightEdges({...point, w: 0, h: 0}, direction).left;
   const isAfterGlyph = position > (left + right) / 2;
