@@ -1,5 +1,6 @@
 import {createFakeTextLayer} from '../../dev/engine/fake_document';
 import {createBand, findSnapRect} from '../../src/utils/ink/highlight_band';
+import {assertAnnotationSet} from '../../src/utils/package/annotation_set';
 import {A4_SIZE, installFakeTimers, startAnnotating} from '../support/ink';
 import {createPoints, createStroke} from '../support/strokes';
 
@@ -167,4 +168,18 @@ test('highlightRects adds one band per line as a single action', async () => {
     {tool: 'highlighter', opacity: 0.35, points: [{x: 0.1}, {x: 0.3}]},
   ]);
   expect(ink.history.undoStack).toHaveLength(1);
+});
+
+test('bands over minute and poster-sized text are valid in a package', async () => {
+  const {ink, annotationSet, readStoredSet} = await startAnnotating();
+
+  ink.highlightRects(0, [
+    {x: 0.5, y: 0.5, w: 0.000001, h: 0.000001},
+    {x: -0.1, y: 0, w: 1.3, h: 1},
+  ]);
+  await annotationSet.save();
+
+  const storedSet = await readStoredSet();
+  expect(storedSet.strokes).toMatchObject([{width: 0.1}, {width: 400}]);
+  expect(() => assertAnnotationSet(storedSet)).not.toThrow();
 });

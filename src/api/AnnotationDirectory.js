@@ -1,12 +1,13 @@
 import chunk from 'lodash/chunk';
 import {AppError, ErrorCode} from '../utils/errors';
 import {hasSameItems} from '../utils/ink/same_items';
+import {decodeStroke, encodeStroke} from '../utils/ink/stroke_encoding';
 
 /** Every later release must read this layout. See docs/storage.md. */
 const STORAGE_VERSION = 1;
 
 /** Bounds what one more stroke rewrites on a densely written page. */
-const MAX_STROKES_PER_FILE = 250;
+const MAX_STROKES_PER_FILE = 100;
 
 const INDEX_NAME_PATTERN = /^index-(\d+)\.json$/;
 const UNCOMMITTED_INDEX_NAME = 'index.tmp';
@@ -152,7 +153,7 @@ export default class AnnotationDirectory {
     const files = plan.files.map(file => file.name);
 
     for (const {name, strokes} of plan.newFiles) {
-      await this.writeJson(name, strokes);
+      await this.writeJson(name, strokes.map(encodeStroke));
     }
     await this.writeJson(UNCOMMITTED_INDEX_NAME, {
       storageVersion: STORAGE_VERSION,
@@ -194,7 +195,7 @@ export default class AnnotationDirectory {
     if (!isStrokeList(strokes)) {
       throw this.createReadError(`${name} is not a list of strokes`);
     }
-    return {name, strokes};
+    return {name, strokes: strokes.map(decodeStroke)};
   }
 
   async readJson(name) {

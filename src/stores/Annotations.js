@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 import {observable, runInAction, when} from 'mobx';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import i18n from '../locales';
-import {joinVersion} from '../utils/ink/document_version';
+import {joinVersion, splitVersion} from '../utils/ink/document_version';
 import AnnotationSet from './models/AnnotationSet';
 
 /**
@@ -39,13 +39,17 @@ export default types
       }
     }
 
+    function openDirectory(documentId) {
+      return annotationStorage.openDirectory(
+        paths.getDocumentDirectory(documentId),
+      );
+    }
+
     async function loadSet(documentId) {
       if (self.liveSets.has(documentId)) {
         return self.liveSets.get(documentId);
       }
-      const directory = annotationStorage.openDirectory(
-        paths.getDocumentDirectory(documentId),
-      );
+      const directory = openDirectory(documentId);
       const content = await directory.readContent();
       const annotationSet = AnnotationSet.create(
         {},
@@ -194,10 +198,7 @@ export default types
           if (liveSet) {
             await liveSet.replaceVersion(version);
           } else {
-            await annotationStorage.writeVersion(
-              paths.getDocumentDirectory(documentId),
-              version,
-            );
+            await openDirectory(documentId).commit(splitVersion(version));
           }
           await updateDocumentTitle(documentId, version.title);
           return true;

@@ -4,6 +4,7 @@ import {CONTOUR_WIDTH, getContourColor} from '../../utils/ink/contour';
 import {getStrokeFrame} from '../../utils/ink/stroke_bounds';
 import {expandFrame, snapFrame} from '../../utils/layout/frames';
 import {useTheme} from '../context/theme';
+import PageOrigin from './page_origin';
 import StrokeCanvas from './stroke_canvas';
 import StrokeTiles from './stroke_tiles';
 
@@ -39,6 +40,7 @@ const StrokeTail = observer(function StrokeTail({
   );
 });
 
+/** Its opacity takes an offscreen buffer, so it fills `region` and not the page. */
 export default observer(function ActiveStroke({
   activeStroke,
   region,
@@ -49,8 +51,10 @@ export default observer(function ActiveStroke({
     <View
       needsOffscreenAlphaCompositing
       style={[StyleSheet.absoluteFill, {opacity: fields?.opacity}]}>
-      <StrokeTiles isPreview strokes={parts} region={region} {...props} />
-      <StrokeTail activeStroke={activeStroke} {...props} />
+      <PageOrigin region={region}>
+        <StrokeTiles isPreview strokes={parts} region={region} {...props} />
+        <StrokeTail activeStroke={activeStroke} {...props} />
+      </PageOrigin>
     </View>
   );
 });

@@ -6,6 +6,7 @@ import {separateHighlights} from '../../utils/ink/stroke_order';
 import {Tool} from '../../utils/ink/tools';
 import {useTheme} from '../context/theme';
 import ActiveStroke from './active_stroke';
+import PageOrigin from './page_origin';
 import StrokeTiles from './stroke_tiles';
 
 /** It is clipped to `region`, which bounds the offscreen buffer of a blend. */
@@ -15,15 +16,12 @@ function StrokeGroup({strokes, activeStroke, blendMode, ...props}) {
     return null;
   }
   const clipStyle = {left: x, top: y, width, height, mixBlendMode: blendMode};
-  const pageStyle = {left: -x, top: -y, width: x + width, height: y + height};
   return (
     <View aria-hidden style={[styles.clip, clipStyle]}>
-      <View style={[styles.page, pageStyle]}>
+      <PageOrigin region={props.region}>
         <StrokeTiles strokes={strokes} {...props} />
-        {activeStroke && (
-          <ActiveStroke activeStroke={activeStroke} {...props} />
-        )}
-      </View>
+      </PageOrigin>
+      {activeStroke && <ActiveStroke activeStroke={activeStroke} {...props} />}
     </View>
   );
 }
@@ -68,5 +66,4 @@ export default observer(function InkLayer({
 
 const styles = StyleSheet.create({
   clip: {position: 'absolute', overflow: 'hidden', pointerEvents: 'none'},
-  page: {position: 'absolute'},
 });

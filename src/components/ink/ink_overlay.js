@@ -26,15 +26,15 @@ export default observer(function InkOverlay({reader}) {
   const height = viewport.height - TOP_MARGIN - BOTTOM_MARGIN - insets.bottom;
   return (
     <View style={styles.overlay}>
-      <View style={[styles.notices, isToolbarAtTop && styles.belowToolbar]}>
-        {annotationSet && <SaveFailure annotationSet={annotationSet} />}
-        <FingerHint ink={ink} />
-      </View>
       {ink.isAnnotating && (
         <ToolbarDock ink={ink} availableHeight={height}>
           <Toolbar ink={ink} availableWidth={viewport.width} />
         </ToolbarDock>
       )}
+      <View style={[styles.notices, isToolbarAtTop && styles.belowToolbar]}>
+        <SaveFailure annotationSet={annotationSet} />
+        <FingerHint ink={ink} />
+      </View>
     </View>
   );
 });

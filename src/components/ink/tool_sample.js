@@ -18,19 +18,14 @@ const WAVE_POINTS = Array.from({length: WAVE_POINT_COUNT}, (_, index) => {
   const progress = index / (WAVE_POINT_COUNT - 1);
   return {
     x: 0.12 + 0.76 * progress,
-    offset: Math.sin(progress * 3.5 * Math.PI),
+    y: 0.5 + 0.19 * Math.sin(progress * 3.5 * Math.PI),
     pressure: Math.sin(progress * Math.PI),
   };
 });
 
-function createSampleStroke(tool, {color, width}) {
-  const amplitude = 0.36 - (width * SAMPLE_SCALE) / SAMPLE_HEIGHT / 2.4;
-  const points = WAVE_POINTS.map(({x, offset, pressure}) => ({
-    x,
-    y: 0.5 + amplitude * offset,
-    pressure,
-  }));
-  return {id: tool, tool, color, width, opacity: getToolOpacity(tool), points};
+function createSampleStroke(tool, preset) {
+  const opacity = getToolOpacity(tool);
+  return {...preset, id: tool, tool, opacity, points: WAVE_POINTS};
 }
 
 /** A stroke with the tool's preset, drawn by the code that draws on pages. */

@@ -11,24 +11,9 @@ function isNearPath(start, end, path, maxDistance) {
   });
 }
 
-/** Bounding boxes rule out nearly every stroke and segment before any distance. */
 function isStrokeTouched(stroke, {path, bounds, radius, pageSize}) {
-  const reach = radius + getStrokeRadius(stroke, 1);
-  const left = bounds.left - reach / pageSize.width;
-  const right = bounds.right + reach / pageSize.width;
-  const top = bounds.top - reach / pageSize.height;
-  const bottom = bounds.bottom + reach / pageSize.height;
-  const {points} = stroke;
-  const strokeBounds = getPointBounds(points);
-  if (
-    strokeBounds.right < left ||
-    strokeBounds.left > right ||
-    strokeBounds.bottom < top ||
-    strokeBounds.top > bottom
-  ) {
-    return false;
-  }
-  return points.some((end, index) => {
+  const {left, top, right, bottom} = bounds;
+  return stroke.points.some((end, index, points) => {
     const start = index > 0 ? points[index - 1] : end;
     if (
       (start.x < left && end.x < left) ||
@@ -47,16 +32,43 @@ function isStrokeTouched(stroke, {path, bounds, radius, pageSize}) {
   });
 }
 
+/** Returns the bounds of `path`, grown by `reach` page points. */
+function getSweptBounds(path, reach, {width, height}) {
+  const {left, top, right, bottom} = getPointBounds(path);
+  return {
+    left: left - reach / width,
+    top: top - reach / height,
+    right: right + reach / width,
+    bottom: bottom + reach / height,
+  };
+}
+
 /**
  * Returns the strokes whose ink a disc of `radius` page points touches while it
- * moves along `path`, whose points are normalized to the page.
+ * moves along `path`, whose points are normalized to the page. Bounding boxes
+ * rule out nearly every stroke and segment before any distance is computed.
  */
 export function findTouchedStrokes(strokes, {path, radius, pageSize}) {
+  // No tool's ink is further from its points than the stroke's width.
+  const maxWidth = strokes.reduce(
+    (widest, {width}) => (width > widest ? width : widest),
+    0,
+  );
+  const bounds = getSweptBounds(path, radius + maxWidth, pageSize);
   const sweep = {
     path: path.map(point => scalePoint(point, pageSize)),
-    bounds: getPointBounds(path),
+    bounds,
     radius,
     pageSize,
   };
-  return strokes.filter(stroke => isStrokeTouched(stroke, sweep));
+  return strokes.filter(stroke => {
+    const strokeBounds = getPointBounds(stroke.points);
+    return (
+      strokeBounds.bottom >= bounds.top &&
+      strokeBounds.top <= bounds.bottom &&
+      strokeBounds.right >= bounds.left &&
+      strokeBounds.left <= bounds.right &&
+      isStrokeTouched(stroke, sweep)
+    );
+  });
 }

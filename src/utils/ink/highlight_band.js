@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import meanBy from 'lodash/meanBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
@@ -23,6 +24,10 @@ const MIN_GLYPH_COVERAGE_RATIO = 0.3;
 
 /** Keeps a widened band a band after its points are rounded. */
 const ROUNDING_MARGIN = 1.05;
+
+/** In page points. A package rejects a width of 0, or one as large as a page. */
+const MIN_BAND_WIDTH = 0.1;
+const MAX_BAND_WIDTH = 400;
 
 function transposeRect({x, y, w, h}) {
   return {x: y, y: x, w: h, h: w};
@@ -111,5 +116,8 @@ export function createBand(rect, pageSize) {
       y: getMiddleY(rect) + (rect.isVertical ? offset / pageSize.height : 0),
     }),
   );
-  return {width: round(thickness, 2), points};
+  return {
+    width: round(clamp(thickness, MIN_BAND_WIDTH, MAX_BAND_WIDTH), 2),
+    points,
+  };
 }
