@@ -1,3 +1,4 @@
+import CFB from 'cfb';
 import {
   countDarkPixels,
   createPictureHwp,
@@ -97,6 +98,22 @@ for (const sampleName of ['report', 'form', 'review']) {
     await expect(openInRenderer(app, file)).rejects.toThrow('FILE_UNREADABLE');
   });
 }
+
+test('a file that makes rhwp panic is unreadable, and the next one opens', async ({
+  app,
+}) => {
+  const container = CFB.read(readSample('report').buffer, {type: 'buffer'});
+  CFB.utils.cfb_del(container, '/BodyText/Section0');
+  const file = createFile(
+    'Damaged.hwp',
+    CFB.write(container, {type: 'buffer'}),
+  );
+
+  await expect(openInRenderer(app, file)).rejects.toThrow('FILE_UNREADABLE');
+  const report = await openInRenderer(app, readSample('report'));
+
+  expect(await report.evaluate(({pageCount}) => pageCount)).toBe(10);
+});
 
 test('a picture that loads asynchronously is in the first image', async ({
   app,

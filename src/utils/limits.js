@@ -26,7 +26,7 @@ export const MAX_OUTLINE_ENTRY_COUNT = 20000;
 export const MAX_IMAGE_PIXEL_COUNT = 4096 * 4096;
 
 /** The slowest known real document takes three minutes on a desktop. */
-export const PARSE_TIMEOUT_MS = 10 * 60 * 1000;
+export const PARSE_TIMEOUT_MS = 15 * 60 * 1000;
 
 /** Any other engine request. The slowest pages take a few seconds. */
 export const REQUEST_TIMEOUT_MS = 60 * 1000;
