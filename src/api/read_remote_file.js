@@ -3,8 +3,14 @@ import {assertFields} from '../utils/package/validation';
 import {isPackage} from '../utils/sync/drive_entries';
 import {parseTombstone} from '../utils/sync/tombstone';
 
-async function readTombstone({environment}, entry, path) {
-  const text = await environment.fileSystem.readText(path);
+// A tombstone has one counter for each tablet.
+const MAX_TOMBSTONE_SIZE_BYTES = 1024 * 1024;
+
+async function readTombstone({environment: {fileSystem}}, entry, path) {
+  assertFields('tombstone', await fileSystem.getFileInfo(path), {
+    sizeBytes: value => value <= MAX_TOMBSTONE_SIZE_BYTES,
+  });
+  const text = await fileSystem.readText(path);
   return {vector: parseTombstone(entry.documentId, text)};
 }
 

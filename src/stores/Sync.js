@@ -170,7 +170,6 @@ export default types
             libraryDocument.update({syncState: SyncState.LOCAL_ONLY});
           } else if (libraryDocument.syncState === SyncState.LOCAL_ONLY) {
             libraryDocument.update({syncState: SyncState.PENDING});
-            self.queues.getQueue(libraryDocument.id).markChanged();
           }
         }
         if (self.connection.isEnabled) {
@@ -185,10 +184,11 @@ export default types
         }
       },
 
-      /** Call it before the document is removed, which starts the sync. */
-      recordDeletion(documentId) {
-        return writeLocalTombstone(getRoot(self), documentId);
-      },
+      /** Call it before the document is removed. */
+      recordDeletion: flow(function* (documentId) {
+        yield writeLocalTombstone(getRoot(self), documentId);
+        self.handleDocumentChange(documentId);
+      }),
 
       /** After a restart, the other version has to be downloaded again first. */
       showConflict: flow(function* (documentId) {

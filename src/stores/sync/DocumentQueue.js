@@ -101,7 +101,11 @@ export default class DocumentQueue {
     if (this.failure?.signature === signature) {
       return Date.now() >= this.failure.retryAtMs;
     }
-    return this.#hasLocalChange || signature !== this.#settledSignature;
+    return (
+      this.#hasLocalChange ||
+      this.libraryDocument?.syncState === SyncState.PENDING ||
+      signature !== this.#settledSignature
+    );
   }
 
   #isNewDocument(session) {

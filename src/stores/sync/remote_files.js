@@ -10,10 +10,16 @@ function isVectorSufficient(entry, vector, seenVector) {
 
 async function loadRemoteFile(job, entry, seenVector) {
   const {root, documentId} = job;
+  const libraryDocument = root.library.getDocument(documentId);
   const hasSameHint = file => file?.changeHint === entry.changeHint;
 
+  // A conflict keeps the other version in memory, but not its original.
   const conflictFile = root.sync.conflicts.getRemoteFile(documentId);
-  if (hasSameHint(conflictFile) && !conflictFile.isHintStale) {
+  if (
+    libraryDocument &&
+    hasSameHint(conflictFile) &&
+    !conflictFile.isHintStale
+  ) {
     return conflictFile;
   }
   const {vector, invalidSinceMs} =
@@ -22,7 +28,7 @@ async function loadRemoteFile(job, entry, seenVector) {
     return {...entry, vector};
   }
 
-  const expectedHash = root.library.getDocument(documentId)?.contentHash;
+  const expectedHash = libraryDocument?.contentHash;
   const options = {...job, environment: getEnv(root), expectedHash};
   const file = await readRemoteFile(options, entry);
   const isStillInvalid = invalidSinceMs && file?.invalidSinceMs;
