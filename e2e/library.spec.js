@@ -1,4 +1,3 @@
-import times from 'lodash/times';
 import {expect, test} from './support/fixtures';
 import {
   deleteDocument,
@@ -157,14 +156,25 @@ test('a cover is rendered again after the system clears the cache', async ({
 
 test('the grid scrolls to an imported document that sorts last', async ({
   app,
+  page,
 }) => {
-  await importTitles(
-    app,
-    times(21, index => `Part ${index}`),
-  );
+  await page.setViewportSize({width: 390, height: 600});
+  await importTitles(app, ['Part 1', 'Part 2', 'Part 3', 'Part 4']);
   await app.updateSettings({librarySort: 'name'});
 
   await importTitles(app, ['Summary']);
 
   await expect(app.getDocumentCard('Summary')).toBeInViewport();
+});
+
+test('in a compact window, Cancel ends the search', async ({app, page}) => {
+  await page.setViewportSize({width: 390, height: 844});
+  await importTitles(app, ['Agenda']);
+  await app.getButton('library.search').click();
+  await page.getByRole('searchbox').fill('minutes');
+  await expect(getFilterChip(app, 'all')).toBeHidden();
+
+  await app.getButton('common.cancel').click();
+
+  await expect(app.getDocumentCard('Agenda')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getGridLayout} from '../../utils/library/grid_layout';
@@ -22,17 +22,15 @@ const getItemKey = item =>
 function useImportScrolling(items) {
   const listRef = useRef(null);
   const {lastImportedId} = useStores().importer;
-  const initialIdRef = useRef(lastImportedId);
-  const scrollToDocument = useEffectEvent(documentId => {
-    const item = items.find(({id}) => id === documentId);
-    listRef.current.scrollToItem({item, viewPosition: 0.5});
-  });
+  const shownIdRef = useRef(lastImportedId);
 
   useEffect(() => {
-    if (lastImportedId !== initialIdRef.current) {
-      scrollToDocument(lastImportedId);
+    if (lastImportedId !== shownIdRef.current) {
+      shownIdRef.current = lastImportedId;
+      const item = items.find(({id}) => id === lastImportedId);
+      listRef.current.scrollToItem({item, viewPosition: 0.5});
     }
-  }, [lastImportedId]);
+  }, [items, lastImportedId]);
 
   return listRef;
 }
