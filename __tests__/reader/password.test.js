@@ -6,7 +6,7 @@ async function openLockedPdf(target) {
   const {root} = tablet;
   const content = {format: 'pdf', password: 'secret'};
   await importFile(tablet, createDocumentFile(tablet, 'Payroll.pdf', content), [
-    {password: 'secret'},
+    'secret',
   ]);
   const [documentId] = root.library.documents.keys();
   await root.openReader(documentId, target);

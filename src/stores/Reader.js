@@ -137,6 +137,11 @@ export default types
         reaction(() => self.currentPageIndex, saveLastPage),
         reaction(() => self.currentPageIndex, self.expireJump),
         reaction(() => root.isAppActive, saveLastPage.flush),
+        // A palm that rests before the stylus lands is a long press.
+        reaction(
+          () => self.ink.isStylusDown,
+          () => self.selection.clear(),
+        ),
       ];
       const pageIndex = target.pageIndex ?? self.document.lastPageIndex;
       self.viewport.showPage(clamp(pageIndex, 0, self.pageCount - 1));
@@ -210,7 +215,7 @@ export default types
         isStopped = true;
         self.password = undefined;
         disposers.forEach(dispose => dispose());
-        self.viewport.endFastScroll();
+        self.viewport.endScroll();
         if (self.isReady) {
           self.ink.stop();
           self.search.stop();

@@ -44,7 +44,10 @@ function Failure({errorCode, onRetry, onClose}) {
       <EmptyState
         icon="documentError"
         title={t(`errors.${errorCode}.title`)}
-        message={t(`errors.${errorCode}.hint`)}>
+        message={t([
+          `reader.documentFailed.${errorCode}`,
+          `errors.${errorCode}.hint`,
+        ])}>
         <Button
           variant="secondary"
           title={t('reader.backToLibrary')}

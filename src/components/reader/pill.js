@@ -4,6 +4,8 @@ import Icon from '../common/icon';
 import Text from '../common/text';
 import {createThemedStyles, ThemeContext} from '../context/theme';
 
+const PILL_COLOR = '#33363B';
+
 /** A label over the pages. It is dark in every theme, to stand out from them. */
 export default function Pill({icon, children}) {
   const styles = useStyles();
@@ -25,8 +27,8 @@ const useStyles = createThemedStyles(({colors, isDark}) => ({
     paddingHorizontal: 14,
     borderRadius: 99,
     borderWidth: 1,
-    borderColor: isDark ? colors.border : 'transparent',
-    backgroundColor: 'rgba(22, 25, 31, 0.88)',
+    borderColor: isDark ? colors.border : PILL_COLOR,
+    backgroundColor: isDark ? colors.readerBackground : PILL_COLOR,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

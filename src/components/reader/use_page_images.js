@@ -48,6 +48,23 @@ function useRequiredImages({viewport, pageSizes}, pageIndex) {
   };
 }
 
+function getBasePriority(viewport, isVisible) {
+  if (isVisible) {
+    return RenderPriority.VISIBLE_BASE;
+  }
+  // Scrolling keeps revealing tiles, which would starve the pages ahead.
+  return viewport.isScrolling
+    ? RenderPriority.VISIBLE_TILE
+    : RenderPriority.NEXT_PAGE;
+}
+
+function getTilePriority(viewport, isVisible) {
+  if (viewport.isScrollingFast) {
+    return null;
+  }
+  return isVisible ? RenderPriority.VISIBLE_TILE : RenderPriority.NEXT_PAGE;
+}
+
 function includesImage(images, image) {
   return images.some(({key}) => key === image.key);
 }
@@ -75,19 +92,12 @@ export function usePageImages(reader, pageIndex) {
     isVisible && visibleTiles.every(tile => includesImage(shownImages, tile));
 
   function getPriority(image) {
-    if (errorCode) {
+    if (errorCode || includesImage(shownImages, image)) {
       return null;
     }
-    if (image === required.baseImage) {
-      return isVisible ? RenderPriority.VISIBLE_BASE : RenderPriority.NEXT_PAGE;
-    }
-    // Tiles would delay the base images of the pages that are about to appear.
-    if (reader.viewport.isScrollingFast) {
-      return null;
-    }
-    return includesImage(visibleTiles, image)
-      ? RenderPriority.VISIBLE_TILE
-      : RenderPriority.NEXT_PAGE;
+    return image === required.baseImage
+      ? getBasePriority(reader.viewport, isVisible)
+      : getTilePriority(reader.viewport, includesImage(visibleTiles, image));
   }
 
   const images = stackImages({

@@ -13,7 +13,9 @@ import ViewportGeometry from './ViewportGeometry';
 
 /** Above this speed, in points a millisecond, a tile leaves before it renders. */
 const FAST_SCROLL_SPEED = 2;
-const FAST_SCROLL_TIMEOUT_MS = 100;
+
+/** How long a scroll event counts as scrolling, and a fast one as fast. */
+const SCROLL_TIMEOUT_MS = 100;
 
 /** Scroll events that were queued arrive together, but are a frame apart. */
 const MIN_SCROLL_INTERVAL_MS = 8;
@@ -27,6 +29,7 @@ export default ViewportGeometry.named('Viewport')
     currentPageIndex: 0,
     /** @type {?{id: number, camera: Camera}} */
     cameraRequest: null,
+    isScrolling: false,
     isScrollingFast: false,
   }))
   .views(self => ({
@@ -50,9 +53,10 @@ export default ViewportGeometry.named('Viewport')
   }))
   .actions(self => {
     let lastScrollTime = 0;
-    const scheduleFastScrollEnd = debounce(
-      () => self.endFastScroll(),
-      FAST_SCROLL_TIMEOUT_MS,
+    let lastFastScrollTime = 0;
+    const scheduleScrollEnd = debounce(
+      () => self.endScroll(),
+      SCROLL_TIMEOUT_MS,
     );
 
     function trackScrollSpeed(distance) {
@@ -63,9 +67,11 @@ export default ViewportGeometry.named('Viewport')
         self.isScrollingForward = distance > 0;
       }
       if (Math.abs(distance) / intervalMs > FAST_SCROLL_SPEED) {
-        self.isScrollingFast = true;
-        scheduleFastScrollEnd();
+        lastFastScrollTime = now;
       }
+      self.isScrolling = true;
+      self.isScrollingFast = now - lastFastScrollTime < SCROLL_TIMEOUT_MS;
+      scheduleScrollEnd();
     }
 
     function updateCurrentPage() {
@@ -183,8 +189,9 @@ export default ViewportGeometry.named('Viewport')
         }
       },
 
-      endFastScroll() {
-        scheduleFastScrollEnd.cancel();
+      endScroll() {
+        scheduleScrollEnd.cancel();
+        self.isScrolling = false;
         self.isScrollingFast = false;
       },
     };
