@@ -48,6 +48,12 @@ test.each([
     'decomposed Korean names',
     zipWithPaths(path => path.replace('report', '보고서'.normalize('NFD'))),
   ],
+  [
+    'a space between date and time',
+    zipSync(
+      createPackageEntries({stroke: {createdAt: '2026-03-02 09:00:00Z'}}),
+    ),
+  ],
   ['CP949 names', zipWithCp949Names()],
   [
     'the files that Finder adds',

@@ -1,6 +1,6 @@
 import {AppError, ErrorCode} from '../errors';
 
-const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 
 // Keeps the error message short when the invalid value is a whole array.
