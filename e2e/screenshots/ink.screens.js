@@ -112,8 +112,8 @@ async function annotateReport({app}) {
     app,
     PAGE_INDEX,
     createCurve(progress => [
-      0.24 + (0.12 + 0.01 * progress) * Math.cos(7 * progress - 2.4),
-      0.135 + (0.018 + 0.004 * progress) * Math.sin(7 * progress - 2.4),
+      0.205 + (0.12 + 0.01 * progress) * Math.cos(7 * progress - 2.4),
+      0.1 + (0.018 + 0.004 * progress) * Math.sin(7 * progress - 2.4),
     ]),
   );
   await selectTool(app, 'pencil');
@@ -134,7 +134,7 @@ async function annotateReport({app}) {
     PAGE_INDEX,
     createCurve(progress => [
       0.45 + 0.25 * progress,
-      0.27 + 0.002 * Math.sin(44 * progress),
+      0.274 + 0.002 * Math.sin(44 * progress),
     ]),
   );
 }

@@ -1,9 +1,10 @@
 import {expect} from '@playwright/test';
 import {PNG} from 'pngjs';
+import {createPdfFile} from './pdf_files';
 
-// Bits of `buttons` in Input.dispatchMouseEvent. The right one is the barrel's.
-const TIP_BUTTON = 1;
-const BARREL_BUTTON = 2;
+// Chromium reports a tip that lands with the barrel button held as the right button.
+const TIP_BUTTON = {button: 'left', buttons: 1};
+const BARREL_BUTTON = {button: 'right', buttons: 2};
 
 /** How far a channel may differ, through antialiasing and JPEG, and still match. */
 const COLOR_TOLERANCE = 12;
@@ -21,6 +22,13 @@ export async function startAnnotating(app) {
   await app.updateSettings({isFingerHintDismissed: true});
   await app.getButton('reader.annotate').click();
   await expect(getToolbar(app)).toBeVisible();
+}
+
+/** Two A4 pages. The first has one line of text. */
+export async function openPdfForAnnotation(app) {
+  const pages = [{text: 'Quarterly budget'}, {}];
+  await app.openFile(await createPdfFile('Budget.pdf', pages));
+  await startAnnotating(app);
 }
 
 /** Selecting the tool that is already selected opens its sheet. */
@@ -41,16 +49,14 @@ export async function toWindowPoints(app, pageIndex, coordinates) {
 /** Puts a pen on a window point, with real pen events. The result moves it. */
 export async function pressPen(page, point, {isBarrelPressed = false} = {}) {
   const session = await page.context().newCDPSession(page);
-  const buttons = TIP_BUTTON + (isBarrelPressed ? BARREL_BUTTON : 0);
   let currentPoint = point;
 
   function dispatchPenEvent(type, fields) {
     return session.send('Input.dispatchMouseEvent', {
       type,
       pointerType: 'pen',
-      button: 'left',
-      buttons,
       force: 0.5,
+      ...(isBarrelPressed ? BARREL_BUTTON : TIP_BUTTON),
       ...fields,
     });
   }
@@ -79,7 +85,7 @@ export async function drawStroke(app, pageIndex, coordinates, options) {
   await Promise.all([pen.moveThrough(others), pen.lift()]);
 }
 
-/** The committed strokes of `tool` that a page shows. */
+/** The committed strokes of `tool`: one path for each tile that a stroke spans. */
 export function getStrokePaths(app, pageIndex, tool) {
   return app.getPage(pageIndex).getByTestId(`stroke-${tool}`);
 }

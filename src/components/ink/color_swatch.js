@@ -7,7 +7,7 @@ import Touchable from '../common/touchable';
 import {createThemedStyles} from '../context/theme';
 
 /** One of `tool`'s colours, as a disc of `size` in a full touch target. */
-export default function ColorSwatch({tool, color, size, isSelected, onPress}) {
+export default function ColorSwatch({tool, color, size, isSelected, ...props}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const name = findKey(getToolOptions(tool).colors, value => value === color);
@@ -17,8 +17,8 @@ export default function ColorSwatch({tool, color, size, isSelected, onPress}) {
       role="radio"
       aria-label={t(`ink.colors.${name}`)}
       aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.target}>
+      style={styles.target}
+      {...props}>
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.disc, discStyle]} />
       </View>

@@ -5,7 +5,6 @@ import {useBackAction} from '../common/use_back_action';
 import {useStores} from '../context/stores';
 import FingerHint from './finger_hint';
 import SaveFailure from './save_failure';
-import Toolbar from './toolbar';
 import ToolbarDock, {TOOLBAR_HEIGHT} from './toolbar_dock';
 
 const TOP_MARGIN = 14;
@@ -27,9 +26,11 @@ export default observer(function InkOverlay({reader}) {
   return (
     <View style={styles.overlay}>
       {ink.isAnnotating && (
-        <ToolbarDock ink={ink} availableHeight={height}>
-          <Toolbar ink={ink} availableWidth={viewport.width} />
-        </ToolbarDock>
+        <ToolbarDock
+          ink={ink}
+          availableWidth={viewport.width}
+          availableHeight={height}
+        />
       )}
       <View style={[styles.notices, isToolbarAtTop && styles.belowToolbar]}>
         <SaveFailure annotationSet={annotationSet} />

@@ -19,7 +19,7 @@ function showToolSheet(tools) {
 }
 
 /** A second press on the selected tool opens its options. */
-const ToolButtons = observer(function ToolButtons({tools}) {
+const ToolButtons = observer(function ToolButtons({tools, disabled}) {
   const {t} = useTranslation();
   return Object.values(Tool).map(tool => {
     const isSelected = tool === tools.selectedTool;
@@ -30,6 +30,7 @@ const ToolButtons = observer(function ToolButtons({tools}) {
         icon={tool}
         label={t(`ink.tools.${tool}`)}
         isActive={isSelected}
+        disabled={disabled}
         onPress={() =>
           opensSheet ? showToolSheet(tools) : tools.selectTool(tool)
         }
@@ -39,7 +40,11 @@ const ToolButtons = observer(function ToolButtons({tools}) {
 });
 
 /** A second press on the selected colour opens the tool's options. */
-const ColorButtons = observer(function ColorButtons({tools, hasRecentColors}) {
+const ColorButtons = observer(function ColorButtons({
+  tools,
+  hasRecentColors,
+  disabled,
+}) {
   const colors = hasRecentColors ? tools.recentColors : [tools.preset.color];
   return colors.map(color => {
     const isSelected = color === tools.preset.color && !tools.isEraserSelected;
@@ -50,6 +55,7 @@ const ColorButtons = observer(function ColorButtons({tools, hasRecentColors}) {
         color={color}
         size={24}
         isSelected={isSelected}
+        disabled={disabled}
         onPress={() =>
           isSelected ? showToolSheet(tools) : tools.selectColor(color)
         }
@@ -58,27 +64,28 @@ const ColorButtons = observer(function ColorButtons({tools, hasRecentColors}) {
   });
 });
 
-const HistoryButtons = observer(function HistoryButtons({history}) {
+const HistoryButtons = observer(function HistoryButtons({history, disabled}) {
   const {t} = useTranslation();
   return (
     <>
       <IconButton
         icon="undo"
         label={t('ink.undo')}
-        disabled={!history.canUndo}
+        disabled={disabled || !history.canUndo}
         onPress={history.undo}
       />
       <IconButton
         icon="redo"
         label={t('ink.redo')}
-        disabled={!history.canRedo}
+        disabled={disabled || !history.canRedo}
         onPress={history.redo}
       />
     </>
   );
 });
 
-export default observer(function Toolbar({ink, availableWidth}) {
+/** `disabled` keeps the end of a drag from pressing the button under it. */
+export default observer(function Toolbar({ink, availableWidth, disabled}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {tools, history} = ink;
@@ -89,10 +96,11 @@ export default observer(function Toolbar({ink, availableWidth}) {
       role="toolbar"
       aria-label={t('ink.toolbar')}
       style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
-      <ToolButtons tools={tools} />
+      <ToolButtons tools={tools} disabled={disabled} />
       {divider}
       <ColorButtons
         tools={tools}
+        disabled={disabled}
         hasRecentColors={availableWidth >= MIN_RECENT_COLORS_WIDTH}
       />
       {!isNarrow && (
@@ -103,7 +111,7 @@ export default observer(function Toolbar({ink, availableWidth}) {
         />
       )}
       {divider}
-      <HistoryButtons history={history} />
+      <HistoryButtons history={history} disabled={disabled} />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -12,6 +12,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {ANIMATION_DURATION_MS} from '../../theme/tokens';
 import {useStores} from '../context/stores';
+import Toolbar from './toolbar';
 
 export const TOOLBAR_HEIGHT = 56;
 
@@ -27,8 +28,13 @@ const TIMING = {
 };
 
 /** Holds the toolbar at either end of `availableHeight`, and lets it be dragged. */
-export default observer(function ToolbarDock({ink, availableHeight, children}) {
+export default observer(function ToolbarDock({
+  ink,
+  availableWidth,
+  availableHeight,
+}) {
   const {settings} = useStores();
+  const [isDragging, setDragging] = useState(false);
   const travel = Math.max(1, availableHeight - TOOLBAR_HEIGHT);
   // Positions are 0 at the top edge and 1 at the bottom edge.
   const edgePosition = settings.toolbarEdge === 'top' ? 0 : 1;
@@ -41,17 +47,24 @@ export default observer(function ToolbarDock({ink, availableHeight, children}) {
   }, [opacity, position, edgePosition]);
 
   const drag = useMemo(() => {
-    const saveEdge = toolbarEdge => settings.update({toolbarEdge});
+    function endDrag(toolbarEdge) {
+      setDragging(false);
+      settings.update({toolbarEdge});
+    }
     return Gesture.Pan()
       .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+      .onStart(() => scheduleOnRN(setDragging, true))
       .onUpdate(({translationY}) => {
         position.set(clamp(edgePosition + translationY / travel, 0, 1));
       })
       .onEnd(({velocityY}) => {
         const flick = (velocityY * FLICK_DURATION_SECONDS) / travel;
         const isAtTop = position.get() + flick < 0.5;
-        position.set(withTiming(isAtTop ? 0 : 1, TIMING));
-        scheduleOnRN(saveEdge, isAtTop ? 'top' : 'bottom');
+        position.set(
+          withTiming(isAtTop ? 0 : 1, TIMING, () =>
+            scheduleOnRN(endDrag, isAtTop ? 'top' : 'bottom'),
+          ),
+        );
       });
   }, [settings, position, edgePosition, travel]);
 
@@ -64,7 +77,11 @@ export default observer(function ToolbarDock({ink, availableHeight, children}) {
     <GestureDetector gesture={drag}>
       <Animated.View
         style={[styles.dock, ink.isStylusDown && styles.inert, animatedStyle]}>
-        {children}
+        <Toolbar
+          ink={ink}
+          availableWidth={availableWidth}
+          disabled={isDragging}
+        />
       </Animated.View>
     </GestureDetector>
   );

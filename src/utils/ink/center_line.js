@@ -10,25 +10,43 @@ const MAX_STEPS_PER_TURN = 16;
 /** Keeps each step below the right angle at which perfect-freehand adds a cap. */
 const MAX_STEP_ANGLE = Math.PI / 6;
 
+/** Over the length of one width. A faster change tears holes in a pencil line. */
+const MAX_PRESSURE_CHANGE = 0.4;
+
 /** Returns `angle` in the range from -π to π. */
 function normalizeAngle(angle) {
   return angle - 2 * Math.PI * Math.round(angle / (2 * Math.PI));
 }
 
-/** Each vertex has the length and angle of the segment that ends there. */
-function getVertices(points, pageSize) {
+/** A vertex also describes the segment that ends at it. */
+function createVertex(previous, {x, y, pressure}, maxSlope) {
+  const length = Math.hypot(x - previous.x, y - previous.y);
+  const angle = Math.atan2(y - previous.y, x - previous.x);
+  const slope = (pressure - previous.pressure) / length;
+  const pressureSlope = Math.max(-maxSlope, Math.min(maxSlope, slope));
+  return {
+    x,
+    y,
+    pressure: previous.pressure + pressureSlope * length,
+    pressureSlope,
+    length,
+    angle,
+  };
+}
+
+function getVertices({points, width}, pageSize) {
   const vertices = [];
-  let previous = null;
   for (const point of points) {
     const x = point.x * pageSize.width;
     const y = point.y * pageSize.height;
-    const dx = previous ? x - previous.x : 0;
-    const dy = previous ? y - previous.y : 0;
-    const length = Math.sqrt(dx * dx + dy * dy);
-    if (!previous || length > 0) {
-      const angle = Math.atan2(dy, dx);
-      previous = {x, y, pressure: point.pressure, length, angle};
-      vertices.push(previous);
+    const position = {x, y, pressure: point.pressure};
+    const previous = vertices[vertices.length - 1];
+    if (!previous) {
+      vertices.push(position);
+    } else if (x !== previous.x || y !== previous.y) {
+      vertices.push(
+        createVertex(previous, position, MAX_PRESSURE_CHANGE / width),
+      );
     }
   }
   return vertices;
@@ -60,7 +78,8 @@ function appendTurn(centerLine, vertex, next, radius) {
     centerLine.push({
       x: x - before * Math.cos(angle) + after * Math.cos(next.angle),
       y: y - before * Math.sin(angle) + after * Math.sin(next.angle),
-      pressure,
+      pressure:
+        pressure - before * vertex.pressureSlope + after * next.pressureSlope,
       angle: angle + turn * progress,
     });
   }
@@ -72,14 +91,15 @@ function appendTurn(centerLine, vertex, next, radius) {
  * `getStrokePoints` lags behind the pen and skips the start of a stroke, which
  * deforms strokes as short as those of Hangul.
  */
-export function getCenterLine({points, width}, pageSize) {
-  const vertices = getVertices(points, pageSize);
+export function getCenterLine(stroke, pageSize) {
+  const vertices = getVertices(stroke, pageSize);
   if (vertices.length < 2) {
     return vertices;
   }
+  const radius = stroke.width / 2;
   const centerLine = [{...vertices[0], angle: vertices[1].angle}];
   for (let index = 1; index < vertices.length - 1; index++) {
-    appendTurn(centerLine, vertices[index], vertices[index + 1], width / 2);
+    appendTurn(centerLine, vertices[index], vertices[index + 1], radius);
   }
   centerLine.push(vertices[vertices.length - 1]);
   return centerLine;
