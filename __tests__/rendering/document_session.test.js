@@ -41,6 +41,16 @@ test('after a restart, everything that was read is served without parsing', asyn
   expect(open).not.toHaveBeenCalled();
 });
 
+test('preloading an HWP document caches its contents', async () => {
+  const {app, source, session} = await openSession();
+  await session.preload();
+  const open = jest.spyOn(app.pageRenderer, 'open');
+
+  await app.createSession(source).getContents();
+
+  expect(open).not.toHaveBeenCalled();
+});
+
 test('a failed open is tried again by the next request', async () => {
   const {app, session} = await openSession();
   jest.spyOn(app.pageRenderer, 'open').mockRejectedValueOnce(STORAGE_FULL);
@@ -166,6 +176,17 @@ describe('page text', () => {
 
     expect(await session.readPageTexts()).toEqual(TWENTY_PAGES);
     expect(getPageTexts).toHaveBeenCalledTimes(3);
+  });
+
+  test('of a damaged page is empty, and the other pages keep theirs', async () => {
+    const {app, session} = await openSession();
+    const unreadable = new AppError(ErrorCode.FILE_UNREADABLE, 'pageIndex 0');
+    jest
+      .spyOn(app.engine.methods, 'getPageTexts')
+      .mockRejectedValueOnce(unreadable)
+      .mockRejectedValueOnce(unreadable);
+
+    expect(await session.readPageTexts()).toEqual(['', 'b', 'c']);
   });
 
   test('is returned although it cannot be cached', async () => {

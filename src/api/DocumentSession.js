@@ -15,6 +15,7 @@ import {
   PAGE_SIZES_KEY,
   PAGE_TEXTS_KEY,
 } from './cache_names';
+import {readStyledLines, readTextBatch} from './page_extraction';
 
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
 const TEXT_BATCH_PAGE_COUNT = 8;
@@ -46,9 +47,20 @@ export default class DocumentSession {
     });
   }
 
-  /** Starts parsing, so that the first page that is not cached appears sooner. */
+  /**
+   * Starts the parse, so that a page that is not cached appears sooner. Typed
+   * headings need every page, so they follow the text, behind all rendering.
+   */
   preload() {
-    this.connection.open().catch(noop);
+    const load = async () => {
+      const {hasStyledLines} = await this.connection.open();
+      if (hasStyledLines) {
+        await this.readPageTexts();
+        await this.getContents();
+      }
+    };
+    // The request that needs a result tries again and reports the failure.
+    return this.runOnce('preload', () => load().catch(noop));
   }
 
   /** Resolves to the URI of a page, or of `region` in pixels of the scaled page. */
@@ -162,7 +174,7 @@ export default class DocumentSession {
     const key = `text-${firstPageIndex}`;
     return this.runOnce(key, () =>
       this.runTextTask(key, openDocument =>
-        openDocument.getPageTexts(firstPageIndex, count),
+        readTextBatch(openDocument, firstPageIndex, count),
       ),
     );
   }
@@ -172,7 +184,7 @@ export default class DocumentSession {
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       pages.push(
         await this.runTextTask(`lines-${pageIndex}`, openDocument =>
-          openDocument.getStyledLines(pageIndex),
+          readStyledLines(openDocument, pageIndex),
         ),
       );
     }
