@@ -43,6 +43,8 @@ export function clearContentsPages(pages) {
   const firstIndex = contentsFlags.indexOf(true);
   const coverPageCount = firstIndex <= MAX_COVER_PAGE_COUNT ? firstIndex : 0;
   return pages.map((lines, pageIndex) =>
-    pageIndex < coverPageCount || contentsFlags[pageIndex] ? [] : lines,
+    pageIndex < coverPageCount || contentsFlags[pageIndex]
+      ? []
+      : lines.filter(line => !isContentsTitle(line)),
   );
 }
