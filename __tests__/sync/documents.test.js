@@ -87,6 +87,19 @@ test('a document deleted on another tablet stays until its Reader closes', async
   expect(getTitles(second)).toEqual([]);
 });
 
+test('a package is not applied to a document that is being deleted', async () => {
+  const {first, second, id} = await launchTabletPair();
+  await drawStrokes(first, id, ['a']);
+  interceptDriveCall(second, 'download', () =>
+    second.root.sync.recordDeletion(id),
+  );
+
+  await syncTablets(first, second);
+
+  expect(await readLibraryStrokeIds(second)).toEqual([[]]);
+  expect(second.root.sync.errorCode).toBeUndefined();
+});
+
 test('a delete reaches the drive when storage is full', async () => {
   const {first, id, drive} = await launchTabletPair();
   jest

@@ -163,9 +163,8 @@ export default types
 
       /** A document is `localOnly` exactly while sync is off. */
       handleLibraryChange() {
-        for (const libraryDocument of getRoot(
-          self,
-        ).library.documents.values()) {
+        const {documents} = getRoot(self).library;
+        for (const libraryDocument of documents.values()) {
           if (!self.connection.isEnabled) {
             libraryDocument.update({syncState: SyncState.LOCAL_ONLY});
           } else if (libraryDocument.syncState === SyncState.LOCAL_ONLY) {

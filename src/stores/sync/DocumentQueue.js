@@ -3,7 +3,7 @@ import noop from 'lodash/noop';
 import {action, makeObservable, observableRef} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 import {withStagingDirectory} from '../../api/staging_directory';
-import {ErrorCode, getErrorCode} from '../../utils/errors';
+import {ErrorCode, getErrorCode, isCancellation} from '../../utils/errors';
 import {isPackage} from '../../utils/sync/drive_entries';
 import {SyncAction} from '../../utils/sync/plan_sync_action';
 import {getRetryDelayMs} from '../../utils/sync/timing';
@@ -127,7 +127,7 @@ export default class DocumentQueue {
       }
     } catch (error) {
       const wasDeletedMeanwhile = hadLocalCopy && !this.libraryDocument;
-      if (!session.isClosed && !wasDeletedMeanwhile) {
+      if (!isCancellation(error) && !session.isClosed && !wasDeletedMeanwhile) {
         this.#recordFailure(this.#getSignature(session), getErrorCode(error));
       }
     } finally {

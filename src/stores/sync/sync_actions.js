@@ -1,5 +1,6 @@
 import {getEnv} from 'mobx-state-tree';
 import {assertOriginalUnchanged} from '../../api/export_files';
+import {createCancellation} from '../../utils/errors';
 import {mergeHistories} from '../../utils/sync/conflict_resolution';
 import {SyncAction} from '../../utils/sync/plan_sync_action';
 import {listObsoleteFiles} from '../../utils/sync/remote_state';
@@ -28,17 +29,25 @@ function addRemoteDocument({root, documentId}, _local, remote) {
   });
 }
 
-function applyRemoteVersion({root, documentId}, local, remote) {
-  return root.annotations.replaceVersion(
-    documentId,
-    remote.version,
-    local.vector,
-  );
+/** An edit or a delete during the run cancels it, and starts another one. */
+function replaceLocalVersion(
+  {root, documentId, hasLocalChange},
+  local,
+  version,
+) {
+  if (hasLocalChange()) {
+    throw createCancellation();
+  }
+  return root.annotations.replaceVersion(documentId, version, local.vector);
 }
 
-function mergeRemoteVector({root, documentId}, local, remote) {
+function applyRemoteVersion(job, local, remote) {
+  return replaceLocalVersion(job, local, remote.version);
+}
+
+function mergeRemoteVector(job, local, remote) {
   const version = mergeHistories(local.version, remote.version);
-  return root.annotations.replaceVersion(documentId, version, local.vector);
+  return replaceLocalVersion(job, local, version);
 }
 
 /** A document that is open or was just edited stays, and is compared again. */
