@@ -1,6 +1,7 @@
 import {createFakeTextLayer} from '../../dev/engine/fake_document';
 import {findLineBreaks, getRangeText} from '../../src/utils/text/range_text';
 import {getWordRange} from '../../src/utils/text/word_range';
+import {createTextLayer} from '../support/text';
 
 const getLineBreaks = text => findLineBreaks(createFakeTextLayer(text));
 
@@ -64,6 +65,20 @@ describe('a copy from a PDF', () => {
 
     expect(getRangeText(text, range, getLineBreaks(text))).toBe(expectedText);
   });
+});
+
+test('a copy from a PDF keeps the rows of a table apart', () => {
+  const textLayer = createTextLayer(
+    ['A ', 1000, 1000],
+    ['first value\n', 3000, 1000],
+    ['B ', 1000, 1300],
+    ['next value', 3000, 1300],
+  );
+  const range = {start: 0, end: textLayer.text.length};
+
+  const text = getRangeText(textLayer.text, range, findLineBreaks(textLayer));
+
+  expect(text).toBe('A first value\nB next value');
 });
 
 test.each([

@@ -81,6 +81,15 @@ test.each([
   },
 );
 
+test('Copy confirms with a toast', async () => {
+  const {services, selection} = await selectSecondWord();
+  const showMessage = jest.spyOn(services.toast, 'showMessage');
+
+  selection.copyText();
+
+  expect(showMessage).toHaveBeenCalledWith('Copied');
+});
+
 test('Highlight adds one highlighter stroke for each line', async () => {
   const {reader, selection} = await selectSecondWord();
   dragHandle(selection, 'end', 0, 1);

@@ -1,21 +1,12 @@
-import noop from 'lodash/noop';
 import {observer} from 'mobx-react';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {getMatchRange} from '../../utils/search/matcher';
 import {getRangeRects} from '../../utils/text/geometry';
 import TextOverlay from './text_overlay';
+import {useTextLayer} from './use_text_layer';
 
 const MATCH_COLOR = '#FFE94D';
 const CURRENT_MATCH_COLOR = '#FF9632';
-
-/** Returns null until it is read, and for a page whose text is unreadable. */
-function useTextLayer(session, pageIndex) {
-  const [textLayer, setTextLayer] = useState(null);
-  useEffect(() => {
-    session.getTextLayer(pageIndex).then(setTextLayer, noop);
-  }, [session, pageIndex]);
-  return textLayer;
-}
 
 function MatchOverlays({session, pageIndex, matches, currentMatch, ...props}) {
   const textLayer = useTextLayer(session, pageIndex);

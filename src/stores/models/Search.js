@@ -203,6 +203,9 @@ export default types
 
       /** `index` wraps around at both ends. */
       selectMatch: flow(function* (index) {
+        if (self.compositionTimer) {
+          self.applyQuery();
+        }
         const matchCount = self.matches.length;
         if (matchCount > 0) {
           self.isCollapsed = true;

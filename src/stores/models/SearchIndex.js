@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import noop from 'lodash/noop';
-import {observable, reaction} from 'mobx';
+import {observable, reaction, when} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import IndexAttemptLog from '../../api/IndexAttemptLog';
 import SearchIndexStorage from '../../api/SearchIndexStorage';
@@ -145,6 +145,8 @@ export default types
 
       /** Resolves to undefined when the document has to be indexed again. */
       searchDocument: flow(function* (contentHash, query) {
+        // A result can be opened while later documents are still being read.
+        yield when(() => !getRoot(self).reader);
         try {
           return yield self.storage.searchDocument(contentHash, query);
         } catch {

@@ -1,6 +1,6 @@
 // Particles and endings that seldom occur inside a word, and whole short words.
 const WORD_ENDING =
-  /(?:[가-힣](?:[을를은는며의에와]|에서|에게|으로|하여|하고|도록|거나|하면)|(?:^|\s)(?:및|등|또는|대한|관한|위한|따라|따른|경우))$/;
+  /(?:[가-힣](?:[을를은는며의에와된될할]|에서|에게|으로|하여|하고|도록|거나|하면|되어|라도)|(?:^|\s)(?:및|등|또는|대한|관한|위한|따라|따른|경우))$/;
 
 // A particle or ending that cannot stand alone, so it continues a word.
 const DETACHED_ENDING =

@@ -6,11 +6,14 @@ import {isWordBoundary} from './korean_spacing';
 // Shorter lines above one another are more often table cells than a paragraph.
 const MIN_WRAPPED_LINE_LENGTH = 8;
 
+// A very short second line can end within the first line's indent.
+const MAX_INDENT_LENGTH = 1;
+
 // Lines of one paragraph are at most this many line heights apart.
 const MAX_LINE_GAP_RATIO = 1.5;
 
 const LIST_MARKER =
-  /^(?:[-*·•※ㅇ\u2460-\u24FF\u25A0-\u25FF]|\(?(?:\d+|[가-힣])[.)] )/;
+  /^(?:[-*·•※ㅇ\u2460-\u24FF\u25A0-\u25FF]|\(?(?:\d[\d.]*|[가-힣])[.)] )/;
 const SENTENCE_END = /[.!?:]$/;
 
 // Invisible characters, and private-use symbols that no other app can show.
@@ -33,6 +36,7 @@ function isWrapped(line, nextLine) {
     line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
     inRange(getGapRatio(line, nextLine), -0.5, MAX_LINE_GAP_RATIO) &&
     nextEdges.left < edges.right &&
+    nextEdges.right > edges.left - MAX_INDENT_LENGTH * characterWidth &&
     nextEdges.right < edges.right + (nextWord.length + 1) * characterWidth &&
     !SENTENCE_END.test(line.text) &&
     !startsListItem(nextLine.text)
