@@ -3,6 +3,7 @@ import {
   createDocumentFile,
   createTextFile,
   getTitles,
+  suspendNextCall,
   waitForPrompt,
 } from '../support/library';
 import {launchTablet} from '../support/tablet';
@@ -79,6 +80,21 @@ test('a file received before launch opens in the Reader', async () => {
   await when(() => root.reader?.isReady);
 
   expect(root.reader.document.title).toBe('Mail');
+});
+
+test('an import does not wait for the slow parse of a missing cover', async () => {
+  const tablet = await launchTablet();
+  const {coverStorage, engine, tileCache} = tablet.environment;
+  const {originalPath: path, contentHash} = await tablet.importDocument();
+  await tileCache.removeDocument(contentHash);
+  const parsing = suspendNextCall(engine.methods, 'openDocument');
+  const coverUri = coverStorage.getCoverUri({path, contentHash});
+  await parsing;
+
+  const document = await tablet.importDocument({name: 'Mail.hwp'});
+
+  expect(document.title).toBe('Mail');
+  expect(await coverUri).toMatch(/^file:/);
 });
 
 test('several received files stay in the Library', async () => {

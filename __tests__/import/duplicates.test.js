@@ -41,6 +41,20 @@ test('"Open existing" opens the document and adds none', async () => {
   expect(getTitles(tablet)).toEqual(['Plan']);
 });
 
+test.each([
+  ['damaged', (fileSystem, path) => fileSystem.writeText(path, 'damaged')],
+  ['missing', (fileSystem, path) => fileSystem.remove(path)],
+])('"Open existing" restores a %s original', async (_, breakOriginal) => {
+  const {fileSystem} = tablet.services;
+  const {originalPath, contentHash} =
+    tablet.root.library.getDocument(documentId);
+  await breakOriginal(fileSystem, originalPath);
+
+  await importFile(tablet, sourceFile, ['openExisting']);
+
+  expect(await fileSystem.hashFile(originalPath)).toBe(contentHash);
+});
+
 test('"Import copy" adds documents with numbered titles', async () => {
   await importFile(tablet, sourceFile, ['importCopy']);
   await importFile(tablet, sourceFile, ['importCopy']);

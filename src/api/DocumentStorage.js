@@ -66,6 +66,18 @@ export default class DocumentStorage {
     });
   }
 
+  /** Replaces a missing or damaged original with a staged file of its hash. */
+  async repairOriginal({originalPath, contentHash}, stagedPath) {
+    const {fileSystem} = this.environment;
+    const isIntact =
+      (await fileSystem.exists(originalPath)) &&
+      (await fileSystem.hashFile(originalPath)) === contentHash;
+    if (!isIntact) {
+      await fileSystem.remove(originalPath);
+      await fileSystem.moveFile(stagedPath, originalPath);
+    }
+  }
+
   async removeDocument(id) {
     const {fileSystem, keyValueStore, paths} = this.environment;
     const directory = paths.getDocumentDirectory(id);

@@ -60,7 +60,7 @@ export default types
       } catch (error) {
         return {fileName, errorCode: getErrorCode(error)};
       } finally {
-        yield fileImport.removeTemporaryFiles();
+        yield fileImport.releaseResources();
       }
     });
 

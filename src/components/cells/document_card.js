@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {SyncState} from '../../stores/enums/sync';
 import {TYPOGRAPHY} from '../../theme/typography';
 import MenuButton from '../common/menu_button';
 import Text from '../common/text';
@@ -11,10 +12,15 @@ import {useDocumentLabels} from '../library/use_document_labels';
 import {useDocumentMenu} from '../library/use_document_menu';
 import SyncBadge from '../sync/sync_badge';
 
-/** A document in the Library's grid. */
+const TITLE_LINE_COUNT = 2;
+
+/** A document in the Library's grid. All cards have the same height. */
 export default observer(function DocumentCard({document, onOpenDialog}) {
   const labels = useDocumentLabels(document);
   const menu = useDocumentMenu(document, onOpenDialog);
+  const {fontScale} = useWindowDimensions();
+  const minHeight = TITLE_LINE_COUNT * TYPOGRAPHY.label.lineHeight * fontScale;
+  const hasSyncBadge = document.syncState !== SyncState.LOCAL_ONLY;
   return (
     <View>
       <DocumentButton
@@ -22,13 +28,16 @@ export default observer(function DocumentCard({document, onOpenDialog}) {
         label={labels.accessibleLabel}
         menu={menu}>
         <DocumentCover document={document} hasProgress />
-        <Text variant="label" numberOfLines={2} style={styles.title}>
+        <Text
+          variant="label"
+          numberOfLines={TITLE_LINE_COUNT}
+          style={[styles.title, {minHeight}]}>
           {document.title}
         </Text>
         <DocumentDetails
           format={document.format}
           labels={[labels.pageCountLabel, labels.dateLabel]}
-          style={styles.details}
+          style={[styles.details, hasSyncBadge && styles.besideBadge]}
         />
       </DocumentButton>
       {/* A screen reader cannot reach a control inside another button. */}
@@ -49,12 +58,9 @@ export default observer(function DocumentCard({document, onOpenDialog}) {
 });
 
 const styles = StyleSheet.create({
-  title: {
-    minHeight: 2 * TYPOGRAPHY.label.lineHeight,
-    marginTop: 10,
-    marginRight: 26,
-  },
-  details: {marginTop: 4, marginRight: 20},
+  title: {marginTop: 10, marginRight: 26},
+  details: {marginTop: 4, flexWrap: 'nowrap'},
+  besideBadge: {marginRight: 22},
   overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   coverSpacer: {aspectRatio: COVER_FRAME_ASPECT_RATIO, pointerEvents: 'none'},
   controls: {

@@ -1,4 +1,3 @@
-import {observer} from 'mobx-react';
 import {Image, View} from 'react-native';
 import Icon from '../common/icon';
 import {createThemedStyles} from '../context/theme';
@@ -19,11 +18,7 @@ function getPagePlacement(aspectRatio, isSmall) {
 }
 
 /** The first page of a document. */
-export default observer(function DocumentCover({
-  document,
-  isSmall,
-  hasProgress,
-}) {
+export default function DocumentCover({document, isSmall, hasProgress}) {
   const styles = useStyles();
   const image = useCoverImage(document);
   const aspectRatio = image?.aspectRatio ?? A4_ASPECT_RATIO;
@@ -52,7 +47,7 @@ export default observer(function DocumentCover({
       )}
     </CoverFrame>
   );
-});
+}
 
 const useStyles = createThemedStyles(({colors, isDark}) => ({
   page: {

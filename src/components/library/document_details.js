@@ -7,7 +7,11 @@ export default function DocumentDetails({format, labels, style}) {
   return (
     <View style={[styles.details, style]}>
       <FormatBadge format={format} />
-      <Text variant="caption" color="secondaryText">
+      <Text
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={1}
+        style={styles.labels}>
         {labels.join(' · ')}
       </Text>
     </View>
@@ -22,4 +26,5 @@ const styles = StyleSheet.create({
     columnGap: 7,
     rowGap: 4,
   },
+  labels: {flexShrink: 1},
 });

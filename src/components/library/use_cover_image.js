@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import {useEffect, useState} from 'react';
 import {Image} from 'react-native';
 import {throwIfAborted} from '../../utils/errors';
-import {useEnvironment, useStores} from '../context/stores';
+import {useEnvironment} from '../context/stores';
 
 async function loadCoverImage(coverStorage, document, signal) {
   const {originalPath: path, contentHash} = document;
@@ -14,18 +14,13 @@ async function loadCoverImage(coverStorage, document, signal) {
   return {contentHash, uri, aspectRatio};
 }
 
-/**
- * Returns {uri, aspectRatio} of the first page, or null while there is none.
- * Call it from an observer.
- */
+/** Returns {uri, aspectRatio} of the first page, or null while there is none. */
 export function useCoverImage(document) {
   const {coverStorage} = useEnvironment();
-  const root = useStores();
   const [image, setImage] = useState(null);
   // A recycled cell still holds the image of its previous document.
   const isLoaded = image?.contentHash === document.contentHash;
-  const shouldLoad =
-    !isLoaded && !document.isPasswordProtected && root.reader === null;
+  const shouldLoad = !isLoaded && !document.isPasswordProtected;
 
   useEffect(() => {
     if (!shouldLoad) {

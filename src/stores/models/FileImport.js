@@ -1,7 +1,9 @@
 import noop from 'lodash/noop';
 import {getEnv} from 'mobx-state-tree';
+import DocumentConnection from '../../api/DocumentConnection';
 import {stageSourceFile} from '../../api/stage_source_file';
 import i18n from '../../locales';
+import {rejectOnAbort} from '../../utils/engine/timing';
 import {ErrorCode, getErrorCode, throwIfAborted} from '../../utils/errors';
 import {
   createUniqueTitle,
@@ -18,6 +20,10 @@ import {DuplicateChoice, ImportPromptType} from '../enums/import';
 
 /** The import of one file: stage, look for a duplicate, parse, then add. */
 export default class FileImport {
+  // Open until `releaseResources`, so that no background work takes the engine
+  // before a Reader has reused the parse.
+  #connection = null;
+
   /**
    * @param {object} options
    * @param {boolean} options.shouldSaveCover
@@ -48,6 +54,8 @@ export default class FileImport {
     const copies = this.root.library.getDocumentsByHash(file.contentHash);
     const existingDocument = await this.#chooseExistingDocument(file, copies);
     if (existingDocument) {
+      const {documentStorage} = environment;
+      await documentStorage.repairOriginal(existingDocument, file.originalPath);
       return {document: existingDocument, isExisting: true};
     }
     const usedTitles = copies.map(copy => copy.title);
@@ -66,8 +74,9 @@ export default class FileImport {
   }
 
   /** Never rejects: the next launch empties the staging directory. */
-  removeTemporaryFiles() {
+  releaseResources() {
     return Promise.allSettled([
+      this.#connection?.close(),
       this.environment.fileSystem.remove(this.directory),
       this.sourceFile.release(),
     ]);
@@ -118,29 +127,33 @@ export default class FileImport {
 
   async #parseFile(file) {
     const {openDocument, password} = await this.#openFile(file);
-    try {
-      if (this.shouldSaveCover && password === undefined) {
-        // A first page that fails to render does not make the others useless.
-        await this.environment.coverStorage
-          .saveCover(openDocument, file.contentHash)
-          .catch(noop);
-      }
-      return {pageCount: openDocument.pageCount, password};
-    } finally {
-      await openDocument.close();
+    if (this.shouldSaveCover && password === undefined) {
+      // A first page that fails to render does not make the others useless.
+      await this.environment.coverStorage
+        .saveCover(openDocument, file.contentHash)
+        .catch(noop);
     }
+    return {pageCount: openDocument.pageCount, password};
   }
 
   /** Asks for a password until the file opens or the user cancels. */
   async #openFile(file, password) {
-    const {pageRenderer} = this.environment;
-    const {originalPath, contentHash} = file;
+    const source = {
+      path: file.originalPath,
+      contentHash: file.contentHash,
+      password,
+    };
+    await this.#connection?.close();
+    this.#connection = new DocumentConnection(
+      this.environment.pageRenderer,
+      source,
+    );
     try {
-      const openDocument = await pageRenderer.open(originalPath, password, {
-        contentHash,
-        signal: this.signal,
-      });
-      return {openDocument, password};
+      const opening = this.#connection.open();
+      return {
+        openDocument: await rejectOnAbort(opening, this.signal),
+        password,
+      };
     } catch (error) {
       if (getErrorCode(error) !== ErrorCode.PASSWORD_REQUIRED) {
         throw error;
