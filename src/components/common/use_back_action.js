@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useRef} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 /**
@@ -6,7 +6,11 @@ import {BackHandler, Platform} from 'react-native';
  * was enabled last runs first, so Back closes the topmost panel.
  */
 export function useBackAction(isEnabled, onBack) {
-  const handleBack = useEffectEvent(() => onBack());
+  // A new subscription for each `onBack` would change the order of the actions.
+  const onBackRef = useRef(onBack);
+  useEffect(() => {
+    onBackRef.current = onBack;
+  });
 
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
@@ -15,7 +19,7 @@ export function useBackAction(isEnabled, onBack) {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        handleBack();
+        onBackRef.current();
         return true;
       },
     );
