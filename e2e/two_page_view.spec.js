@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {readPageStrokes} from './support/ink';
 import {
   getPageIndicator,
   goToPage,
@@ -53,9 +54,7 @@ test('two-page view: ink lands on the right page', async ({app, page}) => {
 
   await page.mouse.click(RIGHT_PAGE_POINT.x, RIGHT_PAGE_POINT.y);
 
-  const [stroke] = await page.evaluate(() =>
-    window.galpi.root.reader.annotationSet.getPageStrokes(3),
-  );
+  const [stroke] = await readPageStrokes(app, 3);
   expect(stroke.points[0]).toMatchObject({
     x: expect.closeTo(expected.x),
     y: expect.closeTo(expected.y),

@@ -77,7 +77,8 @@ const Handle = observer(function Handle({reader}) {
   const {viewport, currentPageIndex, pageCount} = reader;
   const {fraction, isActive} = useScrollActivity(viewport);
   const [isDragging, setDragging] = useState(false);
-  const isVisible = (isActive && !reader.ink.isTouchBlocked) || isDragging;
+  // While annotating, a palm on the right edge would drag it.
+  const isVisible = (isActive && !reader.ink.isAnnotating) || isDragging;
   const trackLength = Math.max(
     HANDLE_HEIGHT,
     viewport.height - CONTROL_INSET - TRACK_BOTTOM_INSET - HANDLE_HEIGHT,

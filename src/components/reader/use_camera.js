@@ -1,34 +1,16 @@
-import {useLayoutEffect, useMemo} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {
-  cancelAnimation,
-  scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
-
-/** What sets the camera's vertical offset. */
-export const Driver = Object.freeze({
-  SCROLL_VIEW: 'scrollView',
-  PAN: 'pan',
-  ZOOM: 'zoom',
-  /** The camera stands still until the ScrollView has reached its offset. */
-  NONE: 'none',
-});
-
-// scrollTo is clamped to the content that is mounted, and React's commit can
-// reach the UI thread some frames after the command. So it is repeated.
-const MAX_SCROLL_ATTEMPT_COUNT = 60;
-
-/** Native offsets are whole pixels, and 32-bit floats on Android. */
-const SCROLL_TOLERANCE = 1.5;
+import {createCameraController, Driver} from './camera_controller';
 
 /**
- * The UI thread's copy of the viewport's camera. The pages are drawn where it
- * says, whatever the ScrollView's offset is: a transform covers the difference.
- * A new layout and a new scroll offset therefore need not land in one frame.
+ * Connects `viewport` to a camera controller: requests go to the UI thread, and
+ * scrolling comes back. Call it from an observer.
  */
 export function useCamera(viewport) {
   const {cameraRequest, bounds: viewportBounds, handleScroll} = viewport;
@@ -41,116 +23,12 @@ export function useCamera(viewport) {
   const scrollY = useSharedValue(0);
   const driver = useSharedValue(Driver.NONE);
 
-  const camera = useMemo(() => {
-    function get() {
-      'worklet';
-      return {
-        contentWidth: contentWidth.get(),
-        x: offsetX.get(),
-        y: offsetY.get(),
-      };
-    }
-
-    function set(values) {
-      'worklet';
-      contentWidth.set(values.contentWidth);
-      offsetX.set(values.x);
-      offsetY.set(values.y);
-    }
-
-    function isScrollViewAligned() {
-      'worklet';
-      return Math.abs(scrollY.get() - offsetY.get()) <= SCROLL_TOLERANCE;
-    }
-
-    function followScrollView() {
-      'worklet';
-      driver.set(Driver.SCROLL_VIEW);
-      offsetY.set(scrollY.get());
-    }
-
-    function alignScrollView(y, attemptCount) {
-      'worklet';
-      if (driver.get() !== Driver.NONE || offsetY.get() !== y) {
-        return;
-      }
-      if (isScrollViewAligned() || attemptCount === MAX_SCROLL_ATTEMPT_COUNT) {
-        followScrollView();
-        return;
-      }
-      scrollTo(scrollViewRef, 0, y, false);
-      requestAnimationFrame(() => alignScrollView(y, attemptCount + 1));
-    }
-
-    /** Scrolls to the camera's offset, then lets the ScrollView drive again. */
-    function releaseToScrollView() {
-      'worklet';
-      driver.set(Driver.NONE);
-      alignScrollView(offsetY.get(), 0);
-    }
-
-    function trackScroll(y) {
-      'worklet';
-      scrollY.set(y);
-      const hasArrived = driver.get() === Driver.NONE && isScrollViewAligned();
-      if (driver.get() === Driver.SCROLL_VIEW || hasArrived) {
-        followScrollView();
-      }
-    }
-
-    function applyRequest(newRequest, newBounds) {
-      'worklet';
-      request.set(newRequest);
-      bounds.set(newBounds);
-      // A zoom in progress wins, and sends its own result to the store.
-      if (driver.get() !== Driver.ZOOM) {
-        driver.set(Driver.NONE);
-        set(newRequest.camera);
-        releaseToScrollView();
-      }
-    }
-
-    function stopPanMomentum() {
-      'worklet';
-      if (driver.get() !== Driver.ZOOM) {
-        cancelAnimation(offsetX);
-        cancelAnimation(offsetY);
-      }
-    }
-
-    function stopMomentum() {
-      'worklet';
-      stopPanMomentum();
-      if (driver.get() === Driver.SCROLL_VIEW) {
-        scrollTo(scrollViewRef, 0, scrollY.get(), false);
-      }
-    }
-
-    return {
-      bounds,
-      contentWidth,
-      offsetX,
-      offsetY,
-      scrollY,
-      driver,
-      get,
-      set,
-      applyRequest,
-      releaseToScrollView,
-      stopMomentum,
-      stopPanMomentum,
-      trackScroll,
-    };
-  }, [
-    bounds,
-    contentWidth,
-    driver,
-    offsetX,
-    offsetY,
-    request,
-    scrollViewRef,
-    scrollY,
-  ]);
+  const [camera] = useState(() =>
+    createCameraController(
+      {request, bounds, contentWidth, offsetX, offsetY, scrollY, driver},
+      scrollViewRef,
+    ),
+  );
 
   useLayoutEffect(() => {
     scheduleOnUI(camera.applyRequest, cameraRequest, viewportBounds);

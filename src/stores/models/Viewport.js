@@ -20,6 +20,9 @@ const SCROLL_TIMEOUT_MS = 100;
 /** Scroll events that were queued arrive together, but are a frame apart. */
 const MIN_SCROLL_INTERVAL_MS = 8;
 
+/** A ScrollView stops on a whole pixel, up to this far from an exact edge. */
+const EDGE_TOLERANCE = 1;
+
 /**
  * The zoom and scroll position. The view reports scrolling with `handleScroll`.
  * Every other move starts here, and reaches the view as a `cameraRequest`.
@@ -44,10 +47,13 @@ export default ViewportGeometry.named('Viewport')
       }
       const frame = self.layout.frames[pageIndex];
       const point = getLayoutPoint(self.camera, {x: self.width / 2, y: 0});
+      const distanceFromTop =
+        (point.y - frame.y + PAGE_GAP) * self.contentWidth;
+      const isAtPageTop = Math.abs(distanceFromTop) < EDGE_TOLERANCE;
       return {
         pageIndex,
         x: (point.x - frame.x) / frame.width,
-        y: (point.y - frame.y) / frame.height,
+        y: isAtPageTop ? undefined : (point.y - frame.y) / frame.height,
       };
     },
   }))
@@ -88,9 +94,11 @@ export default ViewportGeometry.named('Viewport')
 
     /** Several short pages are equally visible at either end of a document. */
     function preferEdgePage(distance) {
-      if (distance < 0 && self.offsetY < 1) {
+      const previousY = self.offsetY - distance;
+      const endY = Math.max(EDGE_TOLERANCE, self.maxOffsetY - EDGE_TOLERANCE);
+      if (self.offsetY < EDGE_TOLERANCE && previousY >= EDGE_TOLERANCE) {
         self.currentPageIndex = 0;
-      } else if (distance > 0 && self.offsetY > self.maxOffsetY - 1) {
+      } else if (self.offsetY > endY && previousY <= endY) {
         self.currentPageIndex = self.layout.frames.length - 1;
       }
     }

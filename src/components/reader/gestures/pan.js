@@ -1,7 +1,7 @@
 import {Gesture} from 'react-native-gesture-handler';
 import {withDecay} from 'react-native-reanimated';
 import {clampCamera, getMaxOffsetY} from '../../../utils/layout/camera';
-import {Driver} from '../use_camera';
+import {Driver} from '../camera_controller';
 
 /** A vertical swipe that strays less than this does not move sideways. */
 const ACTIVATION_DISTANCE = 12;
@@ -14,7 +14,7 @@ function canPan(camera) {
 
 function moveCamera(camera, distanceX, distanceY) {
   'worklet';
-  const {contentWidth, x, y} = camera.get();
+  const {contentWidth, x, y} = camera.getValues();
   const target = clampCamera(
     {contentWidth, x: x + distanceX, y: y + distanceY},
     camera.bounds.get(),

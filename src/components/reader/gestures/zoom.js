@@ -11,7 +11,7 @@ import {
   isZoomIntended,
   snapZoom,
 } from '../../../utils/layout/zoom';
-import {Driver} from '../use_camera';
+import {Driver} from '../camera_controller';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_MAX_DISTANCE = 36;
@@ -45,14 +45,14 @@ export function createPinch(camera, onZoomEnd, state) {
   function zoomAround(viewportPoint, scale) {
     'worklet';
     const anchor = state.get().anchor ?? {
-      layoutPoint: getLayoutPoint(camera.get(), viewportPoint),
+      layoutPoint: getLayoutPoint(camera.getValues(), viewportPoint),
       baseZoom: getZoom(camera) / scale,
     };
     const {layoutPoint, baseZoom} = anchor;
     const zoom = snapZoom(baseZoom * scale);
     updateState({anchor, isZooming: true});
     camera.driver.set(Driver.ZOOM);
-    camera.set(
+    camera.setValues(
       createAnchoredCamera(
         {zoom, layoutPoint, viewportPoint},
         camera.bounds.get(),
@@ -81,7 +81,7 @@ export function createPinch(camera, onZoomEnd, state) {
     })
     .onFinalize(() => {
       if (state.get().isZooming) {
-        commitZoom(camera, onZoomEnd, camera.get());
+        commitZoom(camera, onZoomEnd, camera.getValues());
       }
       state.set({});
     });
@@ -94,7 +94,7 @@ export function createDoubleTap(camera, onZoomEnd) {
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onStart(({x, y}) => {
       const viewportPoint = {x, y};
-      const layoutPoint = getLayoutPoint(camera.get(), viewportPoint);
+      const layoutPoint = getLayoutPoint(camera.getValues(), viewportPoint);
       const zoom = getDoubleTapZoom(getZoom(camera));
       const target = createAnchoredCamera(
         {zoom, layoutPoint, viewportPoint},

@@ -1,0 +1,123 @@
+import {cancelAnimation, scrollTo} from 'react-native-reanimated';
+
+/** What sets the camera's vertical offset. */
+export const Driver = Object.freeze({
+  SCROLL_VIEW: 'scrollView',
+  PAN: 'pan',
+  ZOOM: 'zoom',
+  /** The camera stands still until the ScrollView has reached its offset. */
+  NONE: 'none',
+});
+
+// scrollTo is clamped to the content that is mounted, and React's commit can
+// reach the UI thread some frames after the command. So it is repeated.
+const MAX_SCROLL_ATTEMPT_COUNT = 60;
+
+/** Native offsets are whole pixels, and 32-bit floats on Android. */
+const SCROLL_TOLERANCE = 1.5;
+
+/**
+ * The UI thread's copy of the viewport's camera: `sharedValues`, and the
+ * worklets that change them. The pages are drawn where it says, whatever the
+ * ScrollView's offset is, because a transform covers the difference. A new
+ * layout and a new scroll offset therefore need not land in the same frame.
+ */
+export function createCameraController(sharedValues, scrollViewRef) {
+  const {request, bounds, contentWidth, offsetX, offsetY, scrollY, driver} =
+    sharedValues;
+
+  function getValues() {
+    'worklet';
+    return {
+      contentWidth: contentWidth.get(),
+      x: offsetX.get(),
+      y: offsetY.get(),
+    };
+  }
+
+  function setValues(values) {
+    'worklet';
+    contentWidth.set(values.contentWidth);
+    offsetX.set(values.x);
+    offsetY.set(values.y);
+  }
+
+  function isScrollViewAligned() {
+    'worklet';
+    return Math.abs(scrollY.get() - offsetY.get()) <= SCROLL_TOLERANCE;
+  }
+
+  function followScrollView() {
+    'worklet';
+    driver.set(Driver.SCROLL_VIEW);
+    offsetY.set(scrollY.get());
+  }
+
+  function alignScrollView(y, attemptCount) {
+    'worklet';
+    if (driver.get() !== Driver.NONE || offsetY.get() !== y) {
+      return;
+    }
+    if (isScrollViewAligned() || attemptCount === MAX_SCROLL_ATTEMPT_COUNT) {
+      followScrollView();
+      return;
+    }
+    scrollTo(scrollViewRef, 0, y, false);
+    requestAnimationFrame(() => alignScrollView(y, attemptCount + 1));
+  }
+
+  /** Scrolls to the camera's offset, then lets the ScrollView drive again. */
+  function releaseToScrollView() {
+    'worklet';
+    driver.set(Driver.NONE);
+    alignScrollView(offsetY.get(), 0);
+  }
+
+  function trackScroll(y) {
+    'worklet';
+    scrollY.set(y);
+    const hasArrived = driver.get() === Driver.NONE && isScrollViewAligned();
+    if (driver.get() === Driver.SCROLL_VIEW || hasArrived) {
+      followScrollView();
+    }
+  }
+
+  function applyRequest(newRequest, newBounds) {
+    'worklet';
+    request.set(newRequest);
+    bounds.set(newBounds);
+    // A zoom in progress wins, and sends its own result to the store.
+    if (driver.get() !== Driver.ZOOM) {
+      driver.set(Driver.NONE);
+      setValues(newRequest.camera);
+      releaseToScrollView();
+    }
+  }
+
+  function stopPanMomentum() {
+    'worklet';
+    if (driver.get() !== Driver.ZOOM) {
+      cancelAnimation(offsetX);
+      cancelAnimation(offsetY);
+    }
+  }
+
+  function stopMomentum() {
+    'worklet';
+    stopPanMomentum();
+    if (driver.get() === Driver.SCROLL_VIEW) {
+      scrollTo(scrollViewRef, 0, scrollY.get(), false);
+    }
+  }
+
+  return {
+    ...sharedValues,
+    getValues,
+    setValues,
+    applyRequest,
+    releaseToScrollView,
+    stopMomentum,
+    stopPanMomentum,
+    trackScroll,
+  };
+}
