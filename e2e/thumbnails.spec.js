@@ -81,3 +81,16 @@ for (const [placement, width, expectedLeft] of [
     expect((await getViewportBox(app)).x).toBe(expectedLeft);
   });
 }
+
+test('in a compact window, a tap beside the sidebar closes it', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 390, height: 844});
+  await app.openFile(await createNumberedPdf(2));
+  await openSidebar(app);
+
+  await app.getButton('navigation.thumbnails.close').click();
+
+  await expect(getSidebar(app)).toBeHidden();
+});

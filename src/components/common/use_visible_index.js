@@ -2,18 +2,21 @@ import {useEffect, useRef, useState} from 'react';
 
 const NO_SCROLL_ANCHOR = {disabled: true};
 
-/** The rows at both ends may be cut off. They move only as far as needed. */
-function scrollIntoView(list, index) {
+/**
+ * The rows at both ends may be cut off. Once the list is on screen they move
+ * only as far as needed, so that a tapped row stays under the finger.
+ */
+function scrollIntoView(list, index, isInitial) {
   const {startIndex, endIndex} = list.computeVisibleIndices();
   const scrollTo = viewPosition =>
     list.scrollToIndex({index, viewPosition, animated: false});
   if (index === 0) {
     list.scrollToOffset({offset: 0, animated: false});
-  } else if (index === startIndex) {
+  } else if (index === startIndex && !isInitial) {
     scrollTo(0);
-  } else if (index === endIndex) {
+  } else if (index === endIndex && !isInitial) {
     scrollTo(1);
-  } else if (index < startIndex || index > endIndex) {
+  } else if (index <= startIndex || index >= endIndex) {
     scrollTo(0.5);
   }
 }
@@ -24,11 +27,13 @@ function scrollIntoView(list, index) {
  */
 export function useVisibleIndex(index) {
   const ref = useRef(null);
+  const isInitialRef = useRef(true);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
     if (isLoaded && index >= 0) {
-      scrollIntoView(ref.current, index);
+      scrollIntoView(ref.current, index, isInitialRef.current);
+      isInitialRef.current = false;
     }
   }, [isLoaded, index]);
 

@@ -25,7 +25,9 @@ function FontNote({reader}) {
   return (
     <View style={[styles.container, {marginBottom: insets.bottom}]}>
       <Animated.View role="status" entering={ENTERING} style={styles.note}>
-        <Icon name="font" size={18} color="secondaryText" />
+        <View>
+          <Icon name="font" size={18} color="secondaryText" />
+        </View>
         <Text variant="caption" style={styles.message}>
           {t('navigation.fonts.note')}
         </Text>

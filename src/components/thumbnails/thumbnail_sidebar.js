@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Animated, {FadeInLeft} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS, SHADOW, SIDEBAR_WIDTH} from '../../theme/tokens';
 import EmptyState from '../common/empty_state';
@@ -39,30 +39,40 @@ function ThumbnailSidebar({reader, isDocked}) {
   }
 
   return (
-    <Animated.View
-      role="navigation"
-      aria-label={t('navigation.thumbnails.title')}
-      entering={ENTERING}
-      style={[styles.sidebar, !isDocked && styles.overlaid]}>
-      <View style={styles.header}>
-        <PageFilterTabs selectedFilter={filter} onSelect={setFilter} />
-      </View>
-      {pageIndexes.length > 0 ? (
-        <ThumbnailList
-          key={filter.name}
-          reader={reader}
-          pageIndexes={pageIndexes}
-          onSelect={selectPage}
-        />
-      ) : (
-        <EmptyState
-          isCompact
-          icon={filter.icon}
-          title={t(`navigation.thumbnails.empty.${filter.name}.title`)}
-          message={t(`navigation.thumbnails.empty.${filter.name}.hint`)}
+    <>
+      {isCompact && (
+        <Pressable
+          role="button"
+          aria-label={t('navigation.thumbnails.close')}
+          onPress={() => reader.toggleSidebar()}
+          style={styles.backdrop}
         />
       )}
-    </Animated.View>
+      <Animated.View
+        role="navigation"
+        aria-label={t('navigation.thumbnails.title')}
+        entering={ENTERING}
+        style={[styles.sidebar, !isDocked && styles.overlaid]}>
+        <View style={styles.header}>
+          <PageFilterTabs selectedFilter={filter} onSelect={setFilter} />
+        </View>
+        {pageIndexes.length > 0 ? (
+          <ThumbnailList
+            key={filter.name}
+            reader={reader}
+            pageIndexes={pageIndexes}
+            onSelect={selectPage}
+          />
+        ) : (
+          <EmptyState
+            isCompact
+            icon={filter.icon}
+            title={t(`navigation.thumbnails.empty.${filter.name}.title`)}
+            message={t(`navigation.thumbnails.empty.${filter.name}.hint`)}
+          />
+        )}
+      </Animated.View>
+    </>
   );
 }
 
@@ -72,6 +82,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
+  },
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
+    backgroundColor: colors.backdrop,
   },
   header: {padding: 10, borderBottomWidth: 1, borderColor: colors.border},
   overlaid: {
