@@ -22,18 +22,22 @@ const VisibleArea = observer(function VisibleArea({
   return <View style={[styles.area, {left, top, width, height}]} {...props} />;
 });
 
-export function PagePlaceholder(props) {
+export const PagePlaceholder = observer(function PagePlaceholder(props) {
   const {t} = useTranslation();
   const label = t('common.pageNumber', {number: props.pageIndex + 1});
+  // Following the viewport costs a render a frame, which delays the images.
+  if (props.reader.viewport.isScrolling) {
+    return null;
+  }
   return (
-    <VisibleArea testID="page-placeholder" aria-hidden {...props}>
+    <VisibleArea aria-hidden {...props}>
       <Spinner />
       <Text variant="captionLabel" color="secondaryText">
         {label}
       </Text>
     </VisibleArea>
   );
-}
+});
 
 export function PageFailure({errorCode, onRetry, ...props}) {
   const {t} = useTranslation();

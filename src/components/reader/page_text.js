@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {getTextLines} from '../../utils/text/geometry';
 import {getRectFrame} from '../../utils/text/page_frames';
 import {useEnvironment} from '../context/stores';
+import {useTextLayer} from '../search/use_text_layer';
 
 /** The page's heading has no text under it, so it takes the top margin. */
 const HEADING_RECT = {x: 0, y: 0, w: 1, h: 0.03};
@@ -17,12 +17,7 @@ function useScreenReaderEnabled() {
   return isEnabled;
 }
 
-/** A page that cannot be read also fails to render, which reports the error. */
-function usePageLines(session, pageIndex) {
-  const [textLayer, setTextLayer] = useState({text: '', boxes: []});
-  useEffect(() => {
-    session.getTextLayer(pageIndex).then(setTextLayer, noop);
-  }, [session, pageIndex]);
+function listSpokenLines(textLayer) {
   return getTextLines(textLayer).map(({start, end, rect}) => ({
     start,
     rect,
@@ -44,7 +39,8 @@ function SpokenText({text, rect, pageFrame, role}) {
 
 const SpokenPage = observer(function SpokenPage({reader, pageIndex}) {
   const {t} = useTranslation();
-  const lines = usePageLines(reader.session, pageIndex);
+  const textLayer = useTextLayer(reader.session, pageIndex);
+  const lines = textLayer ? listSpokenLines(textLayer) : [];
   const pageFrame = reader.viewport.getContentFrame(pageIndex);
   return (
     <>

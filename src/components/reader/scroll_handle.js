@@ -99,7 +99,13 @@ const Handle = observer(function Handle({reader}) {
   }
 
   return (
-    <Animated.View style={[styles.row, positionStyle, opacityStyle]}>
+    <Animated.View
+      style={[
+        styles.row,
+        !isVisible && styles.inert,
+        positionStyle,
+        opacityStyle,
+      ]}>
       {isDragging && (
         <Pill>{t('common.pageNumber', {number: currentPageIndex + 1})}</Pill>
       )}
@@ -113,7 +119,7 @@ const Handle = observer(function Handle({reader}) {
           aria-valuenow={currentPageIndex + 1}
           accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
           onAccessibilityAction={stepPage}
-          style={[styles.target, !isVisible && styles.inert]}>
+          style={styles.target}>
           <View style={[styles.handle, isDragging && styles.dragging]}>
             <Icon
               name="scrollHandle"
@@ -139,7 +145,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     right: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   target: {width: TOUCH_TARGET_SIZE, paddingRight: 4, alignItems: 'flex-end'},
   inert: {pointerEvents: 'none'},
