@@ -5,16 +5,18 @@ import {View} from 'react-native';
 import {getControlColor} from '../../theme/themes';
 import {RADIUS} from '../../theme/tokens';
 import Text from '../common/text';
+import {useWindowClass} from '../common/use_window_class';
 import {createThemedStyles} from '../context/theme';
 import StrokePreview from '../ink/stroke_preview';
 import PagePreview from '../thumbnails/page_preview';
 
-const FRAME_ASPECT_RATIO = 14 / 9;
+// A narrow frame is taller, so that the page number covers little of it.
+const FRAME_ASPECT_RATIOS = {regular: 14 / 9, compact: 1};
 
 // A4 in points, for ink whose page cannot be rendered.
 const BLANK_PAGE_SIZE = {width: 595, height: 842};
 
-function CroppedPage({source, focus, strokes, width}) {
+function CroppedPage({source, focus, strokes, width, aspectRatio}) {
   const styles = useStyles();
   const {pageIndex, y} = focus;
   const pageStrokes = useMemo(
@@ -24,7 +26,7 @@ function CroppedPage({source, focus, strokes, width}) {
   const hasImage = pageIndex < source.pageSizes.length;
   const pageSize = hasImage ? source.pageSizes[pageIndex] : BLANK_PAGE_SIZE;
   const height = (pageSize.height * width) / pageSize.width;
-  const frameHeight = width / FRAME_ASPECT_RATIO;
+  const frameHeight = width / aspectRatio;
   const top = -clamp(y * height - frameHeight / 2, 0, height - frameHeight);
   const inkProps = {pageSize, width, strokes: pageStrokes};
   return (
@@ -46,6 +48,8 @@ function CroppedPage({source, focus, strokes, width}) {
 export default function ConflictPage({source, focus, strokes}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isCompact} = useWindowClass();
+  const aspectRatio = FRAME_ASPECT_RATIOS[isCompact ? 'compact' : 'regular'];
   const [width, setWidth] = useState(0);
   const pageLabel = t('common.pageNumber', {number: focus.pageIndex + 1});
   const isReady = source !== null && width > 0;
@@ -55,7 +59,7 @@ export default function ConflictPage({source, focus, strokes}) {
       role="img"
       aria-label={pageLabel}
       aria-busy={!isReady}
-      style={styles.frame}
+      style={[styles.frame, {aspectRatio}]}
       onLayout={event => setWidth(Math.ceil(event.nativeEvent.layout.width))}>
       {isReady && (
         <CroppedPage
@@ -63,6 +67,7 @@ export default function ConflictPage({source, focus, strokes}) {
           focus={focus}
           strokes={strokes}
           width={width}
+          aspectRatio={aspectRatio}
         />
       )}
       <Text variant="badge" color="secondaryText" style={styles.pageLabel}>
@@ -75,7 +80,6 @@ export default function ConflictPage({source, focus, strokes}) {
 
 const useStyles = createThemedStyles(theme => ({
   frame: {
-    aspectRatio: FRAME_ASPECT_RATIO,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: theme.colors.pageBackground,
