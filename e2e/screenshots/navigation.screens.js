@@ -24,9 +24,9 @@ async function openMarkedReport(app) {
   await selectOverflowAction(app, 'reader.addBookmark');
   await startAnnotating(app);
   await drawStroke(app, 3, [
-    [0.1, 0.125],
-    [0.28, 0.13],
-    [0.46, 0.123],
+    [0.14, 0.24],
+    [0.37, 0.243],
+    [0.6, 0.239],
   ]);
   await app.getButton('reader.annotate').click();
   await openSidebar(app);
