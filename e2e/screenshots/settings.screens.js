@@ -1,30 +1,20 @@
+import {failRendering, openAbout, openLicenses} from '../support/settings';
 import {captureState} from './capture_state';
-
-async function openRow(app, key) {
-  await app.page
-    .getByRole('button', {name: new RegExp(`^${app.t(key)}`)})
-    .click();
-}
-
-async function openAbout({app}) {
-  await app.getButton('settings.title').click();
-  await openRow(app, 'settings.about');
-}
-
-async function openLicenses({app}) {
-  await openAbout({app});
-  await openRow(app, 'settings.licenses');
-}
 
 captureState('settings', ({app}) => app.getButton('settings.title').click(), {
   isMainScreen: true,
 });
 
-captureState('about', openAbout);
+captureState('about', ({app}) => openAbout(app));
 
-captureState('license-list', openLicenses);
+captureState('license-list', ({app}) => openLicenses(app));
 
 captureState('license-text', async ({app, page}) => {
-  await openLicenses({app});
+  await openLicenses(app);
   await page.getByRole('button', {name: '@rhwp/core'}).click();
+});
+
+captureState('unexpected-error', async ({app}) => {
+  await app.openSample('review');
+  await failRendering(app);
 });
