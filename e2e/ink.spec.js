@@ -129,6 +129,23 @@ for (const [change, size] of [
   });
 }
 
+test('every stroke of a densely written page is shown', async ({app, page}) => {
+  await openPdfForAnnotation(app);
+
+  await page.evaluate(() => {
+    const {ink} = window.galpi.root.reader;
+    ink.addStrokes(
+      Array.from({length: 2000}, (_, index) => ({
+        ...ink.createStrokeFields('pen', 0),
+        // Dots within one tile, so that each is one path.
+        points: [{x: 0.25 + index / 20000, y: 0.25, pressure: 0.5, t: 0}],
+      })),
+    );
+  });
+
+  await expect(getStrokePaths(app, 0, 'pen')).toHaveCount(2000);
+});
+
 test('text stays black under the highlighter', async ({app}) => {
   await openPdfForAnnotation(app);
   const textBounds = await findColorBounds(app, 0, [0, 0, 0]);

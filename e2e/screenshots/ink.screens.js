@@ -104,6 +104,8 @@ async function openReport({app}) {
 
 async function annotateReport({app}) {
   await openReport({app});
+  // In a narrow window, a toolbar at the top would cover these strokes.
+  await app.updateSettings({toolbarEdge: 'bottom'});
   await startAnnotating(app);
   await selectColor(app, '#1A1A1A');
   await writeNote(app, 0.7, 0.11);
@@ -137,6 +139,7 @@ async function annotateReport({app}) {
       0.274 + 0.002 * Math.sin(44 * progress),
     ]),
   );
+  await app.updateSettings({toolbarEdge: 'top'});
 }
 
 const MAIN_SCREEN = {isMainScreen: true};
@@ -160,8 +163,8 @@ captureState(
 );
 
 captureState('ink-toolbar-bottom', async ({app}) => {
-  await app.updateSettings({toolbarEdge: 'bottom'});
   await annotateReport({app});
+  await app.updateSettings({toolbarEdge: 'bottom'});
 });
 
 captureState('ink-pen-sheet', async ({app}) => {

@@ -6,6 +6,7 @@ import {SheetId} from '../../stores/enums/sheets';
 import {RADIUS, SHADOW} from '../../theme/tokens';
 import {Tool} from '../../utils/ink/tools';
 import IconButton from '../common/icon_button';
+import {useWindowClass} from '../common/use_window_class';
 import {createThemedStyles} from '../context/theme';
 import ColorSwatch from './color_swatch';
 
@@ -88,6 +89,7 @@ const HistoryButtons = observer(function HistoryButtons({history, disabled}) {
 export default observer(function Toolbar({ink, availableWidth, disabled}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isCompact} = useWindowClass();
   const {tools, history} = ink;
   const isNarrow = availableWidth < MIN_OPTIONS_BUTTON_WIDTH;
   const divider = !isNarrow && <View style={styles.divider} />;
@@ -101,7 +103,9 @@ export default observer(function Toolbar({ink, availableWidth, disabled}) {
       <ColorButtons
         tools={tools}
         disabled={disabled}
-        hasRecentColors={availableWidth >= MIN_RECENT_COLORS_WIDTH}
+        hasRecentColors={
+          !isCompact && availableWidth >= MIN_RECENT_COLORS_WIDTH
+        }
       />
       {!isNarrow && (
         <IconButton
