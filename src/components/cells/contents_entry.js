@@ -10,7 +10,7 @@ import {createThemedStyles} from '../context/theme';
 export const CONTENTS_ENTRY_HEIGHT = 48;
 const INDENT_WIDTH = 20;
 
-function ContentsEntryCell({contents, node, onSelect}) {
+export default observer(function ContentsEntryCell({contents, node, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {title, depth, hasChildren} = node;
@@ -61,7 +61,7 @@ function ContentsEntryCell({contents, node, onSelect}) {
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {
@@ -89,5 +89,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   leafEntry: {marginLeft: -6, paddingLeft: TOUCH_TARGET_SIZE},
   title: {flex: 1},
 }));
-
-export default observer(ContentsEntryCell);

@@ -71,7 +71,7 @@ function HitRow({hit: {pageIndex, snippet}, onPress}) {
 }
 
 /** A document that matches the Library's query, with its first snippets. */
-function LibrarySearchResultCell({result}) {
+export default observer(function LibrarySearchResultCell({result}) {
   const styles = useStyles();
   const {isWide} = useWindowClass();
   const {library, librarySearch} = useStores();
@@ -107,7 +107,7 @@ function LibrarySearchResultCell({result}) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   cell: {
@@ -135,5 +135,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   page: {minWidth: 36},
   snippet: {flex: 1, fontSize: 14, lineHeight: 20},
 }));
-
-export default observer(LibrarySearchResultCell);

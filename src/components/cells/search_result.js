@@ -9,7 +9,7 @@ import Touchable from '../common/touchable';
 import {createThemedStyles} from '../context/theme';
 import SnippetText from '../search/snippet_text';
 
-function SearchResultCell({search, match, index}) {
+export default observer(function SearchResultCell({search, match, index}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const snippet = useMemo(() => createSnippet(match), [match]);
@@ -35,7 +35,7 @@ function SearchResultCell({search, match, index}) {
       <SnippetText snippet={snippet} style={styles.snippet} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   cell: {
@@ -48,5 +48,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   current: {backgroundColor: colors.accentSurface},
   snippet: {fontSize: 14, lineHeight: 20},
 }));
-
-export default observer(SearchResultCell);

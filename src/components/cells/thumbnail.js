@@ -17,7 +17,7 @@ function getPreviewWidth({width, height}) {
   );
 }
 
-function ThumbnailCell({reader, pageIndex, onSelect}) {
+export default observer(function ThumbnailCell({reader, pageIndex, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {annotationSet, session} = reader;
@@ -61,7 +61,7 @@ function ThumbnailCell({reader, pageIndex, onSelect}) {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   cell: {alignItems: 'center', paddingTop: 10, paddingBottom: 4},
@@ -70,5 +70,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   caption: {flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 4},
   dot: {width: 7, height: 7, borderRadius: 4, backgroundColor: colors.accent},
 }));
-
-export default observer(ThumbnailCell);

@@ -14,7 +14,7 @@ import {createThemedStyles} from '../context/theme';
 
 const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
 
-function FontNote({reader}) {
+export default observer(function FontNote({reader}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -47,7 +47,7 @@ function FontNote({reader}) {
       </Animated.View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   container: {
@@ -71,5 +71,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   message: {flexShrink: 1, marginLeft: 8, marginRight: 4, fontSize: 14},
 }));
-
-export default observer(FontNote);

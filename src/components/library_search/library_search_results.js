@@ -47,7 +47,9 @@ const CoverageNote = observer(function CoverageNote() {
   );
 });
 
-function LibrarySearchResults({horizontalPadding: paddingHorizontal}) {
+export default observer(function LibrarySearchResults({
+  horizontalPadding: paddingHorizontal,
+}) {
   const {results, query, isSearching} = useStores().librarySearch;
   const insets = useSafeAreaInsets();
   const listRef = useRef(null);
@@ -76,7 +78,7 @@ function LibrarySearchResults({horizontalPadding: paddingHorizontal}) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
@@ -84,5 +86,3 @@ const styles = StyleSheet.create({
   noMatches: {paddingTop: 32},
   note: {paddingVertical: 16, textAlign: 'center'},
 });
-
-export default observer(LibrarySearchResults);

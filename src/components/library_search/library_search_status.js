@@ -27,7 +27,7 @@ const IndexProgress = observer(function IndexProgress({index}) {
 });
 
 /** The number of results, and the progress of indexing while it lasts. */
-function LibrarySearchStatus({style}) {
+export default observer(function LibrarySearchStatus({style}) {
   const {t} = useTranslation();
   const {results, isSearching, index} = useStores().librarySearch;
   const isSlow = useDelayedFlag(isSearching);
@@ -44,7 +44,7 @@ function LibrarySearchStatus({style}) {
       {index.isIndexing && <IndexProgress index={index} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -60,5 +60,3 @@ const styles = StyleSheet.create({
   label: {flexShrink: 1},
   progress: {width: 72},
 });
-
-export default observer(LibrarySearchStatus);

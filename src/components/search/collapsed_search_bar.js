@@ -19,7 +19,7 @@ import MatchCounter from './match_counter';
 const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
 
 /** What remains of an overlaid search panel after a jump. */
-function CollapsedSearchBar({reader}) {
+export default observer(function CollapsedSearchBar({reader}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {search, ink} = reader;
@@ -47,7 +47,7 @@ function CollapsedSearchBar({reader}) {
       />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   bar: {
@@ -76,5 +76,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   labels: {flex: 1},
 }));
-
-export default observer(CollapsedSearchBar);

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import IconButton from '../common/icon_button';
 
-function MatchArrows({search}) {
+export default observer(function MatchArrows({search}) {
   const {t} = useTranslation();
   const arrows = [
     ['chevronUp', t('search.previous'), search.selectPreviousMatch],
@@ -22,6 +22,4 @@ function MatchArrows({search}) {
       }}
     />
   ));
-}
-
-export default observer(MatchArrows);
+});

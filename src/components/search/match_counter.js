@@ -18,7 +18,7 @@ function getLabelKey({currentMatch, isTruncated, status}) {
 }
 
 /** "3 of 17", or the status while there is no current match. */
-function MatchCounter({search, style}) {
+export default observer(function MatchCounter({search, style}) {
   const {t} = useTranslation();
   return (
     <Text
@@ -33,6 +33,4 @@ function MatchCounter({search, style}) {
       })}
     </Text>
   );
-}
-
-export default observer(MatchCounter);
+});

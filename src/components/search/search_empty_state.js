@@ -5,7 +5,7 @@ import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 
 /** The panel's message before typing, without matches, or after a failure. */
-function SearchEmptyState({search}) {
+export default observer(function SearchEmptyState({search}) {
   const {t} = useTranslation();
   if (search.status === SearchStatus.IDLE) {
     return (
@@ -43,6 +43,4 @@ function SearchEmptyState({search}) {
       )}
     />
   );
-}
-
-export default observer(SearchEmptyState);
+});

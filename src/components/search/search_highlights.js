@@ -38,7 +38,13 @@ function MatchOverlays({session, pageIndex, matches, currentMatch, ...props}) {
 }
 
 /** Reads a page's geometry only while the page is in view and has matches. */
-function SearchHighlights({reader, pageIndex, pageWidth, pageHeight, region}) {
+export default observer(function SearchHighlights({
+  reader,
+  pageIndex,
+  pageWidth,
+  pageHeight,
+  region,
+}) {
   const {search, session} = reader;
   const matches = search.getPageMatches(pageIndex);
   if (matches.length === 0) {
@@ -55,6 +61,4 @@ function SearchHighlights({reader, pageIndex, pageWidth, pageHeight, region}) {
       region={region}
     />
   );
-}
-
-export default observer(SearchHighlights);
+});

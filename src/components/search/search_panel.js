@@ -21,7 +21,7 @@ import SearchSummary from './search_summary';
 
 const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
 
-function SearchPanel({reader, isDocked}) {
+export default observer(function SearchPanel({reader, isDocked}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isCompact} = useWindowClass();
@@ -83,7 +83,7 @@ function SearchPanel({reader, isDocked}) {
       )}
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   panel: {
@@ -104,5 +104,3 @@ const useStyles = createThemedStyles(({colors}) => ({
   overlaidHeader: {paddingRight: 8, gap: 4},
   field: {flex: 1},
 }));
-
-export default observer(SearchPanel);

@@ -8,7 +8,7 @@ import {useVisibleIndex} from '../common/use_visible_index';
 
 const LIST_PADDING = 8;
 
-function SearchResultList({search}) {
+export default observer(function SearchResultList({search}) {
   const insets = useSafeAreaInsets();
   const {matches, pattern, currentIndex} = search;
   const {ref, ...listProps} = useVisibleIndex(currentIndex);
@@ -41,6 +41,4 @@ function SearchResultList({search}) {
       }}
     />
   );
-}
-
-export default observer(SearchResultList);
+});

@@ -25,7 +25,7 @@ function Notice({message, children}) {
 }
 
 /** The count, the arrows, and why the results are incomplete, if they are. */
-function SearchSummary({search}) {
+export default observer(function SearchSummary({search}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -58,7 +58,7 @@ function SearchSummary({search}) {
       )}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {
@@ -88,5 +88,3 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
 }));
-
-export default observer(SearchSummary);

@@ -11,7 +11,7 @@ import SelectionMenu from './selection_menu';
  * The menu and the touch targets of the handles. They float over the page area,
  * so that they do not compete with its gestures and no page clips them.
  */
-function SelectionControls({reader}) {
+export default observer(function SelectionControls({reader}) {
   const {selection, viewport} = reader;
   useBackAction(selection.isActive, selection.clear);
   if (!selection.isActive) {
@@ -47,6 +47,4 @@ function SelectionControls({reader}) {
       )}
     </>
   );
-}
-
-export default observer(SelectionControls);
+});

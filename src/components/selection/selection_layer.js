@@ -26,7 +26,13 @@ function HandleMark({handle: {tip, knob}}) {
 }
 
 /** Draws the selection on its page. SelectionControls takes the touches. */
-function SelectionLayer({reader, pageIndex, pageWidth, pageHeight, region}) {
+export default observer(function SelectionLayer({
+  reader,
+  pageIndex,
+  pageWidth,
+  pageHeight,
+  region,
+}) {
   const {selection} = reader;
   if (selection.pageIndex !== pageIndex) {
     return null;
@@ -46,7 +52,7 @@ function SelectionLayer({reader, pageIndex, pageWidth, pageHeight, region}) {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mark: {
@@ -60,5 +66,3 @@ const styles = StyleSheet.create({
     borderRadius: KNOB_RADIUS,
   },
 });
-
-export default observer(SelectionLayer);

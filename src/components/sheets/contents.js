@@ -95,7 +95,7 @@ const ContentsBody = observer(function ContentsBody({contents}) {
   return <ContentsTree contents={contents} />;
 });
 
-function ContentsSheet({payload}) {
+export default observer(function ContentsSheet({payload}) {
   const {t} = useTranslation();
   const {contents} = payload.reader;
   const windowHeight = useWindowDimensions().height;
@@ -113,11 +113,9 @@ function ContentsSheet({payload}) {
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: {paddingBottom: LIST_PADDING},
   loading: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16},
 });
-
-export default observer(ContentsSheet);

@@ -9,7 +9,11 @@ const MIN_WIDTH = 14;
 const MAX_WIDTH = 28;
 
 /** The page layer that marks a bookmarked page. */
-function BookmarkRibbon({reader, pageIndex, pageWidth}) {
+export default observer(function BookmarkRibbon({
+  reader,
+  pageIndex,
+  pageWidth,
+}) {
   const {t} = useTranslation();
   if (!reader.annotationSet.isBookmarked(pageIndex)) {
     return null;
@@ -24,6 +28,4 @@ function BookmarkRibbon({reader, pageIndex, pageWidth}) {
       right={width}
     />
   );
-}
-
-export default observer(BookmarkRibbon);
+});

@@ -14,7 +14,7 @@ import ThumbnailList from './thumbnail_list';
 
 const ENTERING = FadeInLeft.duration(ANIMATION_DURATION_MS);
 
-function ThumbnailSidebar({reader, isDocked}) {
+export default observer(function ThumbnailSidebar({reader, isDocked}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isCompact} = useWindowClass();
@@ -74,7 +74,7 @@ function ThumbnailSidebar({reader, isDocked}) {
       </Animated.View>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   sidebar: {
@@ -99,5 +99,3 @@ const useStyles = createThemedStyles(({colors}) => ({
     boxShadow: SHADOW.floating,
   },
 }));
-
-export default observer(ThumbnailSidebar);
