@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
+import {hasSameItems} from '../utils/collections';
 import {AppError, ErrorCode} from '../utils/errors';
-import {hasSameItems} from '../utils/ink/same_items';
 import {decodeStroke, encodeStroke} from '../utils/ink/stroke_encoding';
 
 /** Every later release must read this layout. See docs/storage.md. */

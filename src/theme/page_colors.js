@@ -1,13 +1,9 @@
+import {parseHexColor} from '../utils/color';
 import {THEMES} from './themes';
 
 /** The share of red, green and blue in luminance (Rec. 601). */
 const LUMINANCE_WEIGHTS = [0.299, 0.587, 0.114];
 const ALPHA_ROW = [0, 0, 0, 1, 0];
-
-function getChannel(hexColor, channelIndex) {
-  const start = 1 + channelIndex * 2;
-  return parseInt(hexColor.slice(start, start + 2), 16) / 255;
-}
 
 /**
  * Adding `1 - 2 * luminance` to every channel inverts the luminance and keeps
@@ -16,8 +12,8 @@ function getChannel(hexColor, channelIndex) {
  */
 function createDarkRow(channelIndex) {
   const {pageBackground, text} = THEMES.dark.colors;
-  const darkest = getChannel(pageBackground, channelIndex);
-  const lightest = getChannel(text, channelIndex);
+  const darkest = parseHexColor(pageBackground)[channelIndex];
+  const lightest = parseHexColor(text)[channelIndex];
   const factors = LUMINANCE_WEIGHTS.map(
     (weight, index) =>
       (lightest - darkest) * ((index === channelIndex ? 1 : 0) - 2 * weight),

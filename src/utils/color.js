@@ -1,5 +1,5 @@
 /** The share of red, green and blue in WCAG's relative luminance. */
-const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
+export const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
 /** Returns red, green and blue of `#RGB` or `#RRGGBB`, each from 0 to 1. */
 export function parseHexColor(hexColor) {

@@ -1,12 +1,13 @@
 /**
- * Memoizes a function of one immutable object. A result is released together
- * with its argument, so the cache needs no size limit.
+ * Memoizes `computeValue(key, context)` by the immutable object `key`, for
+ * which `context` must be constant. A result is released together with its key,
+ * so the cache needs no size limit.
  */
 export function memoizeWeakly(computeValue) {
   const values = new WeakMap();
-  return function getValue(key) {
+  return function getValue(key, context) {
     if (!values.has(key)) {
-      values.set(key, computeValue(key));
+      values.set(key, computeValue(key, context));
     }
     return values.get(key);
   };

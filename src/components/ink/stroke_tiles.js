@@ -1,5 +1,5 @@
 import {memo, useDeferredValue} from 'react';
-import {hasSameItems} from '../../utils/ink/same_items';
+import {hasSameItems} from '../../utils/collections';
 import {isPathCached} from '../../utils/ink/stroke_path';
 import {
   assignStrokesToTiles,

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 /**
  * Everything about a document that changes after its import.
  *
@@ -30,12 +32,11 @@ export function createEmptyVersion({documentId, title, deviceId}) {
 
 /** Returns a copy of `version` that belongs to another document. */
 export function reassignVersion(version, documentId) {
-  const {annotationSet} = version;
-  const strokes = annotationSet.strokes.map(stroke => ({
+  const strokes = version.annotationSet.strokes.map(stroke => ({
     ...stroke,
     documentId,
   }));
-  return {...version, annotationSet: {...annotationSet, documentId, strokes}};
+  return assignSetFields(version, {documentId, strokes});
 }
 
 /** @returns {Map<number, object[]>} The strokes of each page, in their order. */
@@ -64,9 +65,9 @@ export function splitVersion(version) {
 
 /** The inverse of `splitVersion`. Strokes are ordered by page. */
 export function joinVersion({header, pages}) {
-  const strokes = [...pages.keys()]
-    .sort((first, second) => first - second)
-    .flatMap(pageIndex => pages.get(pageIndex));
+  const strokes = sortBy([...pages.keys()]).flatMap(pageIndex =>
+    pages.get(pageIndex),
+  );
   return assignSetFields(header, {strokes});
 }
 

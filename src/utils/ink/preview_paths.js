@@ -1,3 +1,5 @@
+import {groupConsecutiveItems} from '../collections';
+import {memoizeWeakly} from '../memoize_weakly';
 import {PATH_UNITS_PER_POINT} from './stroke_path';
 
 /** The share of the page below which a step is invisible in a page preview. */
@@ -6,9 +8,7 @@ const MIN_STEP = 1 / 250;
 /** Keeps the path that one more stroke changes short. */
 const MAX_STROKES_PER_PATH = 100;
 
-const lineCache = new WeakMap();
-
-function formatLine(points, pageSize) {
+const getLinePath = memoizeWeakly(({points}, pageSize) => {
   const numbers = [];
   let previous = null;
   points.forEach((point, index) => {
@@ -27,14 +27,7 @@ function formatLine(points, pageSize) {
   });
   // A dot needs some length for its caps to be drawn.
   return `M${numbers.join(' ')}${points.length === 1 ? 'h1' : ''}`;
-}
-
-function getLine(stroke, pageSize) {
-  if (!lineCache.has(stroke)) {
-    lineCache.set(stroke, formatLine(stroke.points, pageSize));
-  }
-  return lineCache.get(stroke);
-}
+});
 
 function canJoinGroup(group, {color, width, opacity}) {
   const [first] = group;
@@ -53,17 +46,8 @@ function canJoinGroup(group, {color, width, opacity}) {
  * @returns {{stroke: object, path: string}[]} `stroke` gives the path's style.
  */
 export function getPreviewPaths(strokes, pageSize) {
-  const groups = [];
-  for (const stroke of strokes) {
-    const group = groups[groups.length - 1];
-    if (group && canJoinGroup(group, stroke)) {
-      group.push(stroke);
-    } else {
-      groups.push([stroke]);
-    }
-  }
-  return groups.map(group => ({
+  return groupConsecutiveItems(strokes, canJoinGroup).map(group => ({
     stroke: group[0],
-    path: group.map(stroke => getLine(stroke, pageSize)).join(''),
+    path: group.map(stroke => getLinePath(stroke, pageSize)).join(''),
   }));
 }

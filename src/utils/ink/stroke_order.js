@@ -1,4 +1,5 @@
 import findLastIndex from 'lodash/findLastIndex';
+import partition from 'lodash/partition';
 import {Tool} from './tools';
 
 /** Returns `pageStrokes` with `strokes` drawn over them. */
@@ -21,8 +22,9 @@ export function insertStrokesByTime(pageStrokes, strokes) {
 
 /** Highlighter strokes lie below all ink, whenever they were drawn. */
 export function separateHighlights(strokes) {
-  return {
-    highlights: strokes.filter(({tool}) => tool === Tool.HIGHLIGHTER),
-    inkStrokes: strokes.filter(({tool}) => tool !== Tool.HIGHLIGHTER),
-  };
+  const [highlights, inkStrokes] = partition(
+    strokes,
+    ({tool}) => tool === Tool.HIGHLIGHTER,
+  );
+  return {highlights, inkStrokes};
 }

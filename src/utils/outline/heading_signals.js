@@ -1,6 +1,4 @@
-import groupBy from 'lodash/groupBy';
-import maxBy from 'lodash/maxBy';
-import sumBy from 'lodash/sumBy';
+import {getDominantValue} from '../collections';
 import {hasMarker, MarkerKind} from './markers';
 
 export const MAX_TITLE_LENGTH = 70;
@@ -81,11 +79,6 @@ export function isEmphasized(block, bodyStyle) {
   );
 }
 
-function getDominantValue(blocks, getValue) {
-  const groups = Object.values(groupBy(blocks, getValue));
-  return getValue(maxBy(groups, group => sumBy(group, 'text.length'))[0]);
-}
-
 /** Returns the style of most running text. `blocks` must not be empty. */
 export function getBodyStyle(blocks) {
   const paragraphs = blocks.filter(
@@ -95,7 +88,11 @@ export function getBodyStyle(blocks) {
   );
   const bodyBlocks = paragraphs.length > 0 ? paragraphs : blocks;
   return {
-    fontSize: getDominantValue(bodyBlocks, block => Math.round(block.fontSize)),
-    isHeavy: getDominantValue(bodyBlocks, isHeavy),
+    fontSize: getDominantValue(
+      bodyBlocks,
+      block => Math.round(block.fontSize),
+      'text.length',
+    ),
+    isHeavy: getDominantValue(bodyBlocks, isHeavy, 'text.length'),
   };
 }

@@ -1,6 +1,6 @@
-import last from 'lodash/last';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import {groupConsecutiveItems} from '../collections';
 import {isTitleText} from './heading_signals';
 import {MarkerKind, parseMarker} from './markers';
 
@@ -47,18 +47,6 @@ function continuesGroup([first, second], line) {
   return first.table || line.table
     ? first.table?.id === line.table?.id
     : !second && isTitleOfMarker(line, first);
-}
-
-function groupLines(lines) {
-  const groups = [];
-  for (const line of lines) {
-    if (groups.length > 0 && continuesGroup(last(groups), line)) {
-      last(groups).push(line);
-    } else {
-      groups.push([line]);
-    }
-  }
-  return groups;
 }
 
 /** A title table may hold a subtitle under its numbered title. */
@@ -130,7 +118,7 @@ function removeRunningHeaders(pages) {
 export function createTextBlocks(pages) {
   const blocksByPage = pages.map((lines, pageIndex) =>
     sortPageBlocks(
-      groupLines(lines)
+      groupConsecutiveItems(lines, continuesGroup)
         .map(removeSubtitle)
         .map(group => createBlock(group, pageIndex)),
     ),

@@ -2,7 +2,7 @@ import {memoizeWeakly} from '../memoize_weakly';
 import {Direction, getUprightEdges, isVertical} from './direction';
 
 // TextLayer.boxes holds x, y, w, h for each UTF-16 unit, in these units.
-const BOX_UNITS_PER_PAGE = 10000;
+export const BOX_UNITS_PER_PAGE = 10000;
 
 // Two glyphs share a line when this much of the shorter one lies beside the
 // other. Superscripts pass; the next line does not.
@@ -12,7 +12,7 @@ const MIN_OVERLAP_RATIO = 0.5;
 const MAX_GAP_RATIO = 2;
 
 /** Returns null for whitespace and for a character without a box. */
-export function getGlyphRect({text, boxes}, offset) {
+function getGlyphRect({text, boxes}, offset) {
   const boxIndex = offset * 4;
   const w = boxes[boxIndex + 2];
   const h = boxes[boxIndex + 3];
