@@ -32,6 +32,8 @@ function createMethods(openFile, documents) {
       documents.get(handle).styledLines[pageIndex] ?? [],
     getLinks: ({handle, pageIndex}) =>
       documents.get(handle).links[pageIndex] ?? [],
+    hasAnnotations: ({handle, pageIndex}) =>
+      documents.get(handle).annotatedPageIndexes.includes(pageIndex),
     getFontSubstitutions: ({handle}) => documents.get(handle).fontSubstitutions,
   };
 }

@@ -28,6 +28,13 @@ test('a damaged page gets the size of a readable one', async () => {
   });
 });
 
+test('known page sizes are not read again', async () => {
+  const {pageSizes} = await pdfRasterizer.open('/documents/a.pdf', null, [A4]);
+
+  expect(pageSizes).toEqual([A4]);
+  expect(nativeRenderer.getPageSizes).not.toHaveBeenCalled();
+});
+
 test('a PDF without a readable page is closed and refused', async () => {
   nativeRenderer.getPageSizes.mockResolvedValueOnce([DAMAGED]);
 

@@ -60,6 +60,34 @@ test('the engine draws a PDF whose password the platform cannot take', async () 
   expect(renderPage).toHaveBeenCalledTimes(1);
 });
 
+test('the engine draws only the pages whose annotations the platform omits', async () => {
+  const {engine, openDocument} = createRendererFixture();
+  engine.pdfRasterizer.omitsAnnotations = true;
+  const renderPage = jest.spyOn(engine.methods, 'renderPage');
+  const document = await openDocument({
+    format: 'pdf',
+    annotatedPageIndexes: [1],
+  });
+
+  await document.renderPage(0, 1, {outputPath: OUTPUT_PATH});
+  await document.renderPage(1, 1, {outputPath: OUTPUT_PATH});
+
+  expect(renderPage.mock.calls).toMatchObject([[{pageIndex: 1}]]);
+});
+
+test('the platform draws a page whose annotations the engine cannot read', async () => {
+  const {engine, fileSystem, openDocument} = createRendererFixture();
+  engine.pdfRasterizer.omitsAnnotations = true;
+  jest
+    .spyOn(engine.methods, 'hasAnnotations')
+    .mockRejectedValue(new AppError('FILE_UNREADABLE'));
+  const document = await openDocument({format: 'pdf'});
+
+  await document.renderPage(0, 1, {outputPath: OUTPUT_PATH});
+
+  expect(await fileSystem.exists(OUTPUT_PATH)).toBe(true);
+});
+
 test.each([
   ['before its trailer', PDF_BYTES.subarray(0, -20)],
   ['inside an update', Buffer.concat([PDF_BYTES, Buffer.from('7 0 obj\n<<')])],

@@ -23,7 +23,8 @@ const LINE_PITCH = 300;
  * @param {'hwp' | 'pdf'} content.format
  * @param {string[]} content.pages The text of each page.
  * Optional: `pageSizes`, `outline`, `fontSubstitutions`, `password`,
- * `isProtected`, and `links` and `styledLines`, which are indexed by page.
+ * `isProtected`, `annotatedPageIndexes` (pages with the PDF's own annotations),
+ * and `links` and `styledLines`, which are indexed by page.
  */
 export function createFakeDocumentBytes({format = 'hwp', ...content}) {
   const body = strToU8(`\n${JSON.stringify(content)}${TRAILER}`);
@@ -55,6 +56,7 @@ export function parseFakeDocument(bytes, password) {
     pageSizes: content.pages.map(() => A4_SIZE),
     outline: [],
     fontSubstitutions: [],
+    annotatedPageIndexes: [],
     links: [],
     styledLines: [],
     ...content,

@@ -23,6 +23,8 @@ export default class DocumentConnection {
   abortController = new AbortController();
   opening = null;
   isClosed = false;
+  /** Set by the session once it has them, for the next open. */
+  pageSizes = null;
 
   constructor(pageRenderer, {path, contentHash, password, isBackground}) {
     this.pageRenderer = pageRenderer;
@@ -51,11 +53,10 @@ export default class DocumentConnection {
     if (this.isClosed) {
       throw createCancellation();
     }
-    const {signal} = this.abortController;
-    this.opening ??= this.openWhenAllowed(signal);
+    this.opening ??= this.startOpening();
     const {opening} = this;
     try {
-      return await rejectOnAbort(opening, signal);
+      return await opening.cancellableResult;
     } catch (error) {
       if (this.opening === opening) {
         this.opening = null;
@@ -71,12 +72,23 @@ export default class DocumentConnection {
     this.resolveClosed();
   }
 
+  /** All tasks await `cancellableResult`, so they share one abort listener. */
+  startOpening() {
+    const {signal} = this.abortController;
+    const result = this.openWhenAllowed(signal);
+    return {result, cancellableResult: rejectOnAbort(result, signal)};
+  }
+
   async openWhenAllowed(signal) {
     while (this.isBackground && this.findForegroundConnection()) {
       await rejectOnAbort(this.findForegroundConnection().closed, signal);
     }
     const {path, contentHash, password} = this.source;
-    return this.pageRenderer.open(path, password, {contentHash, signal});
+    return this.pageRenderer.open(path, password, {
+      contentHash,
+      pageSizes: this.pageSizes,
+      signal,
+    });
   }
 
   findForegroundConnection() {
@@ -99,7 +111,7 @@ export default class DocumentConnection {
     await Promise.all([
       queue.cancelAll(),
       // The tasks have already reported a failed or cancelled open.
-      opening?.then(openDocument => openDocument.close()).catch(noop),
+      opening?.result.then(openDocument => openDocument.close()).catch(noop),
     ]);
   }
 }

@@ -40,11 +40,13 @@ export default class DocumentSession {
     this.connection = new DocumentConnection(pageRenderer, options);
   }
 
-  getPageSizes() {
-    return this.getDocumentValue(PAGE_SIZES_KEY, async () => {
-      const {pageSizes} = await this.connection.open();
-      return pageSizes;
-    });
+  async getPageSizes() {
+    const pageSizes = await this.getDocumentValue(
+      PAGE_SIZES_KEY,
+      async () => (await this.connection.open()).pageSizes,
+    );
+    this.connection.pageSizes = pageSizes;
+    return pageSizes;
   }
 
   /**

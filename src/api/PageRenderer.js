@@ -1,17 +1,10 @@
 import ENGINE_BUILD from '../generated/engine_build.json';
 import {validatePageSizes} from '../utils/engine/page_geometry';
-import {ErrorCode, getErrorCode, throwIfAborted} from '../utils/errors';
+import {throwIfAborted} from '../utils/errors';
 import EngineDocument from './EngineDocument';
 import OpenDocument from './OpenDocument';
 import {assertPdfIsComplete} from './pdf_trailer';
-
-async function openEngineRasterizer(engineDocument, signal) {
-  return {
-    pageSizes: await engineDocument.sendRequest('getPageSizes', {}, {signal}),
-    renderPage: request => engineDocument.renderPage(request),
-    close: () => {},
-  };
-}
+import {openEngineRasterizer, openPlatformRasterizer} from './rasterizers';
 
 /**
  * Opens HWP, HWPX and PDF files behind one interface. The platform draws PDF
@@ -30,16 +23,23 @@ export default class PageRenderer {
   /**
    * `path` is under the library directory, and its extension names its format.
    * With a `contentHash`, the engine reuses its last parse of the same content.
+   * The `pageSizes` of an earlier open spare the platform from reading them.
    */
-  async open(path, password, {contentHash, signal} = {}) {
+  async open(path, password, {contentHash, pageSizes, signal} = {}) {
     throwIfAborted(signal);
+    const {fileSystem, pdfRasterizer} = this.environment;
     const isPdf = path.endsWith('.pdf');
     const source = {path, password, contentHash};
     const engineDocument = new EngineDocument(this.environment, source);
     let rasterizer = null;
     try {
       if (isPdf) {
-        rasterizer = await this.openPlatformRasterizer(path, password);
+        await assertPdfIsComplete(fileSystem, path);
+        rasterizer = await openPlatformRasterizer(
+          pdfRasterizer,
+          engineDocument,
+          pageSizes,
+        );
       }
       rasterizer ??= await openEngineRasterizer(engineDocument, signal);
       throwIfAborted(signal);
@@ -54,27 +54,5 @@ export default class PageRenderer {
       rasterizer,
       hasStyledLines: !isPdf,
     });
-  }
-
-  /** Returns null where the platform cannot take a password. */
-  async openPlatformRasterizer(path, password) {
-    const {fileSystem, pdfRasterizer} = this.environment;
-    await assertPdfIsComplete(fileSystem, path);
-    try {
-      const {handle, pageSizes} = await pdfRasterizer.open(
-        path,
-        password ?? null,
-      );
-      return {
-        pageSizes,
-        renderPage: request => pdfRasterizer.renderPage(handle, request),
-        close: () => pdfRasterizer.close(handle),
-      };
-    } catch (error) {
-      if (getErrorCode(error) === ErrorCode.RASTERIZER_UNSUPPORTED) {
-        return null;
-      }
-      throw error;
-    }
   }
 }

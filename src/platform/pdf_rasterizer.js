@@ -1,4 +1,5 @@
 import {requireNativeModule} from 'expo';
+import {Platform} from 'react-native';
 import {AppError, ErrorCode} from '../utils/errors';
 import {rethrowAs, toAppError} from './native_errors';
 import {rethrowWriteErrorAs} from './write_errors';
@@ -25,13 +26,20 @@ async function getPageSizes(handle) {
 }
 
 export const pdfRasterizer = {
-  async open(path, password) {
+  /** PdfRenderer leaves out a PDF's own markup, stamps and form values. */
+  omitsAnnotations: Platform.OS === 'android',
+
+  /** Without `knownPageSizes`, PdfRenderer parses every page for its size. */
+  async open(path, password, knownPageSizes) {
     const handle = await NativeRenderer.openDocument(
       path,
       password || null,
     ).catch(rethrowAs(ErrorCode.FILE_UNREADABLE));
     try {
-      return {handle, pageSizes: await getPageSizes(handle)};
+      return {
+        handle,
+        pageSizes: knownPageSizes ?? (await getPageSizes(handle)),
+      };
     } catch (error) {
       await NativeRenderer.closeDocument(handle);
       throw toAppError(error, ErrorCode.FILE_UNREADABLE);
