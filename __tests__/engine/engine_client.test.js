@@ -17,6 +17,15 @@ test('a document is parsed again after the engine crashed while idle', async () 
   expect(await document.getPageTexts(0, 2)).toEqual(['one', 'two']);
 });
 
+test('a document is parsed again after its host was unmounted', async () => {
+  const {openDocument, unmountHost} = createRendererFixture();
+  const document = await openDocument();
+
+  unmountHost();
+
+  expect(await document.getPageTexts(0, 2)).toEqual(['one', 'two']);
+});
+
 test('a request that a crash interrupts is sent again', async () => {
   const {engine, openDocument, blockNextCall} = createRendererFixture();
   const document = await openDocument();

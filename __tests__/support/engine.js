@@ -50,6 +50,7 @@ export function createRendererFixture() {
     openBytes,
     openDocument,
     blockNextCall,
+    unmountHost: () => engineClient.getConnection().setHost(null),
     getRestartCount: () => engineClient.getConnection().key,
   };
 }

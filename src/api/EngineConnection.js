@@ -30,6 +30,10 @@ export default class EngineConnection {
   /** @param {?{postMessage: (message: string) => void}} host */
   setHost = host => {
     this.host = host;
+    // Android unmounts the app's views with its activity, and keeps the stores.
+    if (!host && this.isReady && !this.isClosed) {
+      this.handleTermination();
+    }
   };
 
   handleMessage = message => {

@@ -6,6 +6,7 @@ import {
   LIBRARY_DIRECTORY,
   installEngine,
 } from './engine_assets';
+import {terminateEngineProcess, trackEngineProcess} from './engine_process';
 import {toFileUri} from './file_uri';
 
 const LIBRARY_URI = toFileUri(`${LIBRARY_DIRECTORY}/`);
@@ -15,31 +16,37 @@ const PAGE_SOURCE = {uri: LIBRARY_URI + ENGINE_PAGE_PATH};
 // accepts everything and isEnginePage decides.
 const ORIGIN_WHITELIST = ['*'];
 
-// Android's WebViews share one renderer process, which ends only when none is
-// left. Without this pause a new WebView would join a process that is still busy.
-const MOUNT_DELAY_MS = 250;
+// A terminated process exits asynchronously, and a new WebView must not join it.
+const PROCESS_EXIT_DELAY_MS = 250;
 
 /** iOS may report the same page under /private/var instead of /var. */
 function isEnginePage({url}) {
   return url.startsWith('file:///') && url.endsWith(`/${ENGINE_PAGE_PATH}`);
 }
 
-function useIsEngineInstalled(onError) {
-  const [isInstalled, setIsInstalled] = useState(false);
+async function prepareEngine() {
+  await terminateEngineProcess();
+  await Promise.all([
+    installEngine(),
+    new Promise(resolve => setTimeout(resolve, PROCESS_EXIT_DELAY_MS)),
+  ]);
+}
+
+function useIsEnginePrepared(onError) {
+  const [isPrepared, setIsPrepared] = useState(false);
+  // A second call would terminate this host's own process.
+  const preparationRef = useRef(null);
   useEffect(() => {
-    const timeout = setTimeout(
-      () => installEngine().then(() => setIsInstalled(true), onError),
-      MOUNT_DELAY_MS,
-    );
-    return () => clearTimeout(timeout);
+    preparationRef.current ??= prepareEngine();
+    preparationRef.current.then(() => setIsPrepared(true), onError);
   }, [onError]);
-  return isInstalled;
+  return isPrepared;
 }
 
 /** The `EngineHost` service: the engine's page in a WebView that is never seen. */
 export default function EngineHost({ref, onMessage, onTerminate}) {
   const webViewRef = useRef(null);
-  const isInstalled = useIsEngineInstalled(onTerminate);
+  const isPrepared = useIsEnginePrepared(onTerminate);
   const handleTermination = () => onTerminate();
 
   useImperativeHandle(
@@ -48,7 +55,7 @@ export default function EngineHost({ref, onMessage, onTerminate}) {
     [],
   );
 
-  if (!isInstalled) {
+  if (!isPrepared) {
     return null;
   }
   return (
@@ -63,6 +70,7 @@ export default function EngineHost({ref, onMessage, onTerminate}) {
         onShouldStartLoadWithRequest={isEnginePage}
         textZoom={100}
         minimumFontSize={1}
+        onLoad={trackEngineProcess}
         onMessage={event => onMessage(event.nativeEvent.data)}
         onError={handleTermination}
         onContentProcessDidTerminate={handleTermination}
