@@ -1,7 +1,7 @@
 import {useFonts} from 'expo-font';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {AppState, StatusBar, StyleSheet} from 'react-native';
+import {AppState, StyleSheet} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -74,9 +74,6 @@ export default observer(function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ThemeContext value={theme}>
-          <StatusBar
-            barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-          />
           <EngineView />
           {hasFontResult && hasLaunchResult && <AppContent />}
         </ThemeContext>

@@ -21,3 +21,15 @@ test('a device backup includes the Library records', () => {
     /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
   );
 });
+
+test('Info.plist lets the native stack set the status bar style', () => {
+  expect(readProjectFile('ios/Galpi/Info.plist')).toMatch(
+    /<key>UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
+  );
+});
+
+test('Info.plist has the purpose string that linking Photos requires', () => {
+  expect(readProjectFile('ios/Galpi/Info.plist')).toContain(
+    '<key>NSPhotoLibraryUsageDescription</key>',
+  );
+});

@@ -49,6 +49,12 @@ export default observer(function MainStack() {
     }
   }, [hasReader, isNavigationReady, navigation]);
 
+  // React Native's StatusBar has no effect from iOS 27.
+  const screenOptions = {
+    headerShown: false,
+    statusBarStyle: theme.isDark ? 'light' : 'dark',
+  };
+
   // Android's Back button removes the route without going through the store.
   const readerListeners = {beforeRemove: () => root.closeReader()};
 
@@ -61,7 +67,7 @@ export default observer(function MainStack() {
         dark: theme.isDark,
         colors: {...DefaultTheme.colors, background: theme.colors.background},
       }}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen
           name="Reader"
