@@ -1,6 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {expandFrame, intersectFrames} from '../../utils/layout/frames';
+import {
+  expandFrame,
+  intersectFrames,
+  snapFrame,
+} from '../../utils/layout/frames';
 import {getBoundingRect} from '../../utils/text/geometry';
 import {getRectFrame} from '../../utils/text/page_frames';
 import {useTheme} from '../context/theme';
@@ -15,7 +19,8 @@ function getPathData(frames) {
 }
 
 function BlendedPath({pathData, frame, color, mixBlendMode, testID}) {
-  const {x, y, width, height} = frame;
+  // A native Svg truncates its size to whole points, which would scale the path.
+  const {x, y, width, height} = snapFrame(frame, 1);
   return (
     <View
       testID={testID}
