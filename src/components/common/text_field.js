@@ -4,6 +4,7 @@ import {getControlColor} from '../../theme/themes';
 import {RADIUS} from '../../theme/tokens';
 import {FONT_FAMILY} from '../../theme/typography';
 import {createThemedStyles, useTheme} from '../context/theme';
+import ErrorText from './error_text';
 import Text from './text';
 
 /** The colours and keyboard of a TextInput in the current theme. */
@@ -42,11 +43,7 @@ export default function TextField({label, errorMessage, ...props}) {
         {...appearance}
         {...props}
       />
-      {hasError && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {hasError && <ErrorText message={errorMessage} />}
     </View>
   );
 }

@@ -2,12 +2,14 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ErrorCode} from '../../utils/errors';
 import Button from '../common/button';
+import {useAnnouncement} from '../common/use_announcement';
 import Notice from './notice';
 
 /** Stays until a save succeeds. The AnnotationSet retries by itself, too. */
 export default observer(function SaveFailure({annotationSet}) {
   const {t} = useTranslation();
   const errorCode = annotationSet.saveErrorCode;
+  useAnnouncement(errorCode && t('ink.saveFailed.title'));
   if (!errorCode) {
     return null;
   }
@@ -17,7 +19,6 @@ export default observer(function SaveFailure({annotationSet}) {
   return (
     <Notice
       role="alert"
-      aria-live="assertive"
       icon="alert"
       iconColor="danger"
       title={t('ink.saveFailed.title')}

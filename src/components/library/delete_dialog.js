@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import Dialog from '../common/dialog';
-import Text from '../common/text';
+import ErrorText from '../common/error_text';
 import {useStores} from '../context/stores';
 import DocumentCover from './document_cover';
 import FileRow from './file_row';
@@ -35,11 +35,7 @@ export default observer(function DeleteDialog({document, onClose}) {
         leading={<DocumentCover document={document} isSmall />}
         fileName={document.title}
       />
-      {errorMessage && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage && <ErrorText message={errorMessage} />}
     </Dialog>
   );
 });

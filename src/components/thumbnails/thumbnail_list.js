@@ -22,6 +22,7 @@ function ThumbnailList({reader, pageIndexes, onSelect}) {
       data={pageIndexes}
       keyExtractor={String}
       renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom: insets.bottom}}
     />
   );
