@@ -1,3 +1,5 @@
+import {SHADOW} from './tokens';
+
 const LIGHT_BADGES = {
   hwp: {text: '#1552B5', fill: '#E3EEFF'},
   hwpx: {text: '#0A6652', fill: '#DDF4EE'},
@@ -80,4 +82,14 @@ export const THEME_NAMES = Object.keys(THEMES);
  */
 export function getControlColor(theme) {
   return theme.isDark ? theme.colors.border : theme.colors.surface;
+}
+
+/** The border, fill and shadow of a control that floats over the pages. */
+export function getFloatingStyle(colors) {
+  return {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.elevatedSurface,
+    boxShadow: SHADOW.floating,
+  };
 }

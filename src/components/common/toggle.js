@@ -1,15 +1,15 @@
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS, SHADOW} from '../../theme/tokens';
 import {useTheme} from '../context/theme';
 
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 /** The picture of a switch. The row around it takes the touch and the role. */
 export default function Toggle({isOn}) {
   const {colors} = useTheme();
   const thumbStyle = useAnimatedStyle(() => {
-    const translateX = withTiming(isOn ? THUMB_TRAVEL : 0, {
+    const translateX = withTiming(isOn ? THUMB_ON_OFFSET : 0, {
       duration: ANIMATION_DURATION_MS,
     });
     return {transform: [{translateX}]};

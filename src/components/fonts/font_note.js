@@ -2,17 +2,17 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SheetId} from '../../stores/enums/sheets';
-import {ANIMATION_DURATION_MS, RADIUS, SHADOW} from '../../theme/tokens';
+import {getFloatingStyle} from '../../theme/themes';
+import {RADIUS} from '../../theme/tokens';
+import {FADE_IN} from '../common/animations';
 import Button from '../common/button';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
 import Text from '../common/text';
 import {createThemedStyles} from '../context/theme';
-
-const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
 
 export default observer(function FontNote({reader}) {
   const {t} = useTranslation();
@@ -24,7 +24,7 @@ export default observer(function FontNote({reader}) {
   }
   return (
     <View style={[styles.container, {marginBottom: insets.bottom}]}>
-      <Animated.View role="status" entering={ENTERING} style={styles.note}>
+      <Animated.View role="status" entering={FADE_IN} style={styles.note}>
         <View>
           <Icon name="font" size={18} color="secondaryText" />
         </View>
@@ -64,10 +64,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     paddingLeft: 14,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.elevatedSurface,
-    boxShadow: SHADOW.floating,
+    ...getFloatingStyle(colors),
   },
   message: {flexShrink: 1, marginLeft: 8, marginRight: 4, fontSize: 14},
 }));

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
-import {RADIUS, SHADOW} from '../../theme/tokens';
+import {getFloatingStyle} from '../../theme/themes';
+import {RADIUS} from '../../theme/tokens';
 import Icon from '../common/icon';
 import Text from '../common/text';
 import {createThemedStyles} from '../context/theme';
@@ -43,10 +44,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: 4,
     columnGap: 4,
     borderRadius: RADIUS.toolbar,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.elevatedSurface,
-    boxShadow: SHADOW.floating,
+    ...getFloatingStyle(colors),
   },
   // Where the text would get less than its basis, the buttons wrap below it.
   content: {

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {SheetId} from '../../stores/enums/sheets';
-import {RADIUS, SHADOW} from '../../theme/tokens';
+import {getFloatingStyle} from '../../theme/themes';
+import {RADIUS} from '../../theme/tokens';
 import {Tool} from '../../utils/ink/tools';
 import IconButton from '../common/icon_button';
 import {useWindowClass} from '../common/use_window_class';
@@ -127,10 +128,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: 8,
     paddingVertical: 5,
     borderRadius: RADIUS.toolbar,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.elevatedSurface,
-    boxShadow: SHADOW.floating,
+    ...getFloatingStyle(colors),
   },
   narrowToolbar: {paddingHorizontal: 3, paddingVertical: 3, borderRadius: 16},
   divider: {

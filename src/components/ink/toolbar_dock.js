@@ -4,13 +4,12 @@ import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {ANIMATION_DURATION_MS} from '../../theme/tokens';
+import {EASE_OUT_TIMING} from '../common/animations';
 import {useStores} from '../context/stores';
 import Toolbar from './toolbar';
 
@@ -19,13 +18,8 @@ export const TOOLBAR_HEIGHT = 56;
 /** A shorter movement is a press on one of the toolbar's buttons. */
 const MIN_DRAG_DISTANCE = 12;
 
-/** A flick counts as the distance that it would cover in this time. */
-const FLICK_DURATION_SECONDS = 0.2;
-
-const TIMING = {
-  duration: ANIMATION_DURATION_MS,
-  easing: Easing.out(Easing.cubic),
-};
+/** A fling counts as the distance that it would cover in this time. */
+const FLING_DURATION_SECONDS = 0.2;
 
 /** Holds the toolbar at either end of `availableHeight`, and lets it be dragged. */
 export default observer(function ToolbarDock({
@@ -35,15 +29,15 @@ export default observer(function ToolbarDock({
 }) {
   const {settings} = useStores();
   const [isDragging, setDragging] = useState(false);
-  const travel = Math.max(1, availableHeight - TOOLBAR_HEIGHT);
+  const trackLength = Math.max(1, availableHeight - TOOLBAR_HEIGHT);
   // Positions are 0 at the top edge and 1 at the bottom edge.
   const edgePosition = settings.toolbarEdge === 'top' ? 0 : 1;
   const position = useSharedValue(edgePosition);
   const opacity = useSharedValue(0);
 
   useEffect(() => {
-    opacity.set(withTiming(1, TIMING));
-    position.set(withTiming(edgePosition, TIMING));
+    opacity.set(withTiming(1, EASE_OUT_TIMING));
+    position.set(withTiming(edgePosition, EASE_OUT_TIMING));
   }, [opacity, position, edgePosition]);
 
   const drag = useMemo(() => {
@@ -55,22 +49,23 @@ export default observer(function ToolbarDock({
       .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
       .onStart(() => scheduleOnRN(setDragging, true))
       .onUpdate(({translationY}) => {
-        position.set(clamp(edgePosition + translationY / travel, 0, 1));
+        position.set(clamp(edgePosition + translationY / trackLength, 0, 1));
       })
       .onEnd(({velocityY}) => {
-        const flick = (velocityY * FLICK_DURATION_SECONDS) / travel;
-        const isAtTop = position.get() + flick < 0.5;
+        const flingDistance =
+          (velocityY * FLING_DURATION_SECONDS) / trackLength;
+        const isAtTop = position.get() + flingDistance < 0.5;
         position.set(
-          withTiming(isAtTop ? 0 : 1, TIMING, () =>
+          withTiming(isAtTop ? 0 : 1, EASE_OUT_TIMING, () =>
             scheduleOnRN(endDrag, isAtTop ? 'top' : 'bottom'),
           ),
         );
       });
-  }, [settings, position, edgePosition, travel]);
+  }, [settings, position, edgePosition, trackLength]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),
-    transform: [{translateY: position.get() * travel}],
+    transform: [{translateY: position.get() * trackLength}],
   }));
 
   return (

@@ -1,16 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Dialog from '../common/dialog';
-import Icon from '../common/icon';
-import FileRow from './file_row';
-
-export function FailedFileRow({fileName}) {
-  return (
-    <FileRow
-      leading={<Icon name="documentError" color="danger" />}
-      fileName={fileName}
-    />
-  );
-}
+import FailedFileRow from './failed_file_row';
 
 /** Says why one file was not imported or exported, and what to do next. */
 export default function FileFailureDialog({fileName, errorCode, onClose}) {

@@ -1,13 +1,10 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
-import {
-  ANIMATION_DURATION_MS,
-  RADIUS,
-  SHADOW,
-  TOUCH_TARGET_SIZE,
-} from '../../theme/tokens';
+import Animated from 'react-native-reanimated';
+import {getFloatingStyle} from '../../theme/themes';
+import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/tokens';
+import {FADE_IN} from '../common/animations';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
 import Text from '../common/text';
@@ -16,8 +13,6 @@ import {createThemedStyles} from '../context/theme';
 import MatchArrows from './match_arrows';
 import MatchCounter from './match_counter';
 
-const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
-
 /** What remains of an overlaid search panel after a jump. */
 export default observer(function CollapsedSearchBar({reader}) {
   const {t} = useTranslation();
@@ -25,7 +20,7 @@ export default observer(function CollapsedSearchBar({reader}) {
   const {search, ink} = reader;
   return (
     <Animated.View
-      entering={ENTERING}
+      entering={FADE_IN}
       style={[styles.bar, ink.isAnnotating && styles.belowToolbar]}>
       <Touchable
         aria-label={t('search.expand')}
@@ -60,10 +55,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     padding: 4,
     borderRadius: RADIUS.toolbar,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.elevatedSurface,
-    boxShadow: SHADOW.floating,
+    ...getFloatingStyle(colors),
   },
   belowToolbar: {top: 80},
   summary: {

@@ -1,14 +1,11 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {SearchStatus} from '../../stores/enums/search';
-import {
-  ANIMATION_DURATION_MS,
-  SEARCH_PANEL_WIDTH,
-  SHADOW,
-} from '../../theme/tokens';
+import {SEARCH_PANEL_WIDTH, SHADOW} from '../../theme/tokens';
 import {MAX_QUERY_LENGTH} from '../../utils/search/pattern';
+import {FADE_IN} from '../common/animations';
 import IconButton from '../common/icon_button';
 import SearchField from '../common/search_field';
 import {useBackAction} from '../common/use_back_action';
@@ -18,8 +15,6 @@ import CollapsedSearchBar from './collapsed_search_bar';
 import SearchEmptyState from './search_empty_state';
 import SearchResultList from './search_result_list';
 import SearchSummary from './search_summary';
-
-const ENTERING = FadeIn.duration(ANIMATION_DURATION_MS);
 
 export default observer(function SearchPanel({reader, isDocked}) {
   const {t} = useTranslation();
@@ -44,7 +39,7 @@ export default observer(function SearchPanel({reader, isDocked}) {
     <Animated.View
       testID="search-panel"
       aria-busy={isSearching}
-      entering={ENTERING}
+      entering={FADE_IN}
       style={[
         styles.panel,
         !isDocked && styles.overlaid,

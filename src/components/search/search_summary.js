@@ -11,7 +11,7 @@ import {createThemedStyles} from '../context/theme';
 import MatchArrows from './match_arrows';
 import MatchCounter from './match_counter';
 
-function Notice({message, children}) {
+function SummaryNote({message, children}) {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
@@ -45,16 +45,18 @@ export default observer(function SearchSummary({search}) {
         <MatchArrows search={search} />
       </View>
       {search.isTruncated && (
-        <Notice message={t('search.limit', {total: search.matches.length})} />
+        <SummaryNote
+          message={t('search.limit', {total: search.matches.length})}
+        />
       )}
       {search.status === SearchStatus.FAILED && (
-        <Notice message={t('search.failed.hint')}>
+        <SummaryNote message={t('search.failed.hint')}>
           <Button
             variant="link"
             title={t('common.retry')}
             onPress={search.loadText}
           />
-        </Notice>
+        </SummaryNote>
       )}
     </>
   );

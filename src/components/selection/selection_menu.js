@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {RADIUS, SHADOW, TOUCH_TARGET_SIZE} from '../../theme/tokens';
+import {getFloatingStyle} from '../../theme/themes';
+import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/tokens';
 import {getMenuPosition} from '../../utils/text/selection_layout';
 import Icon from '../common/icon';
 import Text from '../common/text';
@@ -54,10 +55,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     paddingHorizontal: 4,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.elevatedSurface,
-    boxShadow: SHADOW.floating,
+    ...getFloatingStyle(colors),
   },
   unmeasured: {opacity: 0},
   item: {
