@@ -3,10 +3,10 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SheetManager} from 'react-native-actions-sheet';
 import {SheetId} from '../../stores/enums/sheets';
+import {useDelayedFlag} from '../common/use_delayed_flag';
 import {useStores} from '../context/stores';
-import FileFailureDialog from '../library/file_failure_dialog';
-import FileProgressDialog from '../library/file_progress_dialog';
-import {useDelayedFlag} from '../library/use_delayed_flag';
+import FileFailureDialog from '../files/file_failure_dialog';
+import FileProgressDialog from '../files/file_progress_dialog';
 
 export default observer(function ExportDialogs() {
   const {t} = useTranslation();

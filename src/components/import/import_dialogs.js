@@ -2,9 +2,9 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ImportPromptType} from '../../stores/enums/import';
 import PasswordDialog from '../common/password_dialog';
+import {useDelayedFlag} from '../common/use_delayed_flag';
 import {useStores} from '../context/stores';
-import FileProgressDialog from '../library/file_progress_dialog';
-import {useDelayedFlag} from '../library/use_delayed_flag';
+import FileProgressDialog from '../files/file_progress_dialog';
 import DuplicateDialog from './duplicate_dialog';
 import ImportFailureDialog from './import_failure_dialog';
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Dialog from '../common/dialog';
 import Text from '../common/text';
-import FailedFileRow from '../library/failed_file_row';
-import FileFailureDialog from '../library/file_failure_dialog';
+import FailedFileRow from '../files/failed_file_row';
+import FileFailureDialog from '../files/file_failure_dialog';
 
 /** The files that failed for one reason. */
 function FailureGroup({errorCode, failures}) {

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import Dialog from '../common/dialog';
 import ErrorText from '../common/error_text';
 import {useStores} from '../context/stores';
+import FileRow from '../files/file_row';
 import DocumentCover from './document_cover';
-import FileRow from './file_row';
 import {useDialogAction} from './use_dialog_action';
 
 export default observer(function DeleteDialog({document, onClose}) {

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import ProgressBar from '../common/progress_bar';
 import Spinner from '../common/spinner';
 import Text from '../common/text';
+import {useDelayedFlag} from '../common/use_delayed_flag';
 import {useStores} from '../context/stores';
-import {useDelayedFlag} from '../library/use_delayed_flag';
 
 const IndexProgress = observer(function IndexProgress({index}) {
   const {t} = useTranslation();

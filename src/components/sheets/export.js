@@ -7,8 +7,8 @@ import Button from '../common/button';
 import Sheet from '../common/sheet';
 import Text from '../common/text';
 import PageChoice from '../export/page_choice';
+import FileRow from '../files/file_row';
 import DocumentCover from '../library/document_cover';
-import FileRow from '../library/file_row';
 
 function getHintKey({extension, pageChoice}) {
   if (pageChoice) {
