@@ -1,5 +1,4 @@
 import noop from 'lodash/noop';
-import {AppError, ErrorCode} from '../utils/errors';
 import {parseDocumentRecord} from '../utils/library/document_record';
 import {withStagingDirectory} from './staging_directory';
 
@@ -49,7 +48,7 @@ export default class DocumentStorage {
     return this.#writeValue(record.id, JSON.stringify(record));
   }
 
-  /** Moves the staged `originalPath`. A failure leaves nothing of the document. */
+  /** Moves the staged `originalPath`. A failure leaves no file of the document. */
   async addDocument({record, originalPath, version}) {
     const {annotationStorage, fileSystem} = this.environment;
     await withStagingDirectory(this.environment, async stagedDirectory => {
@@ -78,36 +77,28 @@ export default class DocumentStorage {
     }
   }
 
+  /** Works on full storage, where any step but a removal can fail. */
   async removeDocument(id) {
     const {fileSystem, keyValueStore, paths} = this.environment;
     const directory = paths.getDocumentDirectory(id);
     const stagedDirectory = `${paths.stagingDirectory}/${id}`;
-    // Deleting must work on full storage, where the marker cannot be written.
     await this.#writeValue(id, PENDING_MARKER).catch(noop);
-    if (await fileSystem.exists(directory)) {
-      await fileSystem.moveFile(directory, stagedDirectory);
-    }
-    // The move has deleted the document. The next launch repeats these steps.
+    // A move is preferred, because an interruption cannot leave half of it.
+    await fileSystem
+      .moveFile(directory, stagedDirectory)
+      .catch(() => fileSystem.remove(directory));
+    // The document is deleted. The next launch repeats these steps.
     await fileSystem.remove(stagedDirectory).catch(noop);
     await keyValueStore.removeItem(KEY_PREFIX + id).catch(noop);
   }
 
   async #commitDirectory(stagedDirectory, record) {
-    const {fileSystem, keyValueStore, paths} = this.environment;
+    const {fileSystem, paths} = this.environment;
     const directory = paths.getDocumentDirectory(record.id);
-    let isMoved = false;
-    try {
-      await this.#writeValue(record.id, PENDING_MARKER);
-      await fileSystem.moveFile(stagedDirectory, directory);
-      isMoved = true;
-      await this.writeRecord(record);
-    } catch (error) {
-      if (isMoved) {
-        await fileSystem.moveFile(directory, stagedDirectory);
-      }
-      await keyValueStore.removeItem(KEY_PREFIX + record.id);
-      throw error;
-    }
+    await this.#writeValue(record.id, PENDING_MARKER);
+    await fileSystem.moveFile(stagedDirectory, directory);
+    // The move has added the document. The next launch restores its record.
+    await this.writeRecord(record).catch(noop);
   }
 
   /** Never removes a directory: it may hold the only copy of annotations. */
@@ -129,16 +120,7 @@ export default class DocumentStorage {
     return entries.map(entry => entry.name);
   }
 
-  async #writeValue(id, value) {
-    try {
-      await this.environment.keyValueStore.setItem(KEY_PREFIX + id, value);
-    } catch (error) {
-      // AsyncStorage has no error codes, only SQLite's or Foundation's text.
-      const isFull = /disk is full|no space left/i.test(error.message);
-      throw new AppError(
-        isFull ? ErrorCode.STORAGE_FULL : ErrorCode.IO_FAILED,
-        `The record of document ${id} was not written: ${error.message}`,
-      );
-    }
+  #writeValue(id, value) {
+    return this.environment.keyValueStore.setItem(KEY_PREFIX + id, value);
   }
 }

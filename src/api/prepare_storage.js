@@ -7,7 +7,8 @@ export async function prepareStorage({fileSystem, paths}) {
     paths.stagingDirectory,
     paths.downloadDirectory,
   ];
-  await Promise.all([
+  // On full storage the app must still launch, so that a document can be deleted.
+  await Promise.allSettled([
     removeExpiredExports({fileSystem, paths}),
     ...temporaryDirectories.map(async directory => {
       await fileSystem.remove(directory);
