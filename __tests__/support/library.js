@@ -39,6 +39,12 @@ export async function listStorage({services: {fileSystem, keyValueStore}}) {
   ];
 }
 
+/** The part of `listStorage` that an empty Library does not have. */
+export async function listDocumentData(tablet) {
+  const names = await listStorage(tablet);
+  return names.filter(name => !/(\.id|access-times\.json)$/.test(name));
+}
+
 /** Makes the next call of a method hang, and resolves once it is made. */
 export function suspendNextCall(object, methodName) {
   return new Promise(resolve => {

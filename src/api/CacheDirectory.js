@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import {ErrorCode, getErrorCode} from '../utils/errors';
+import {AppError, ErrorCode, getErrorCode} from '../utils/errors';
 
 /** File systems record no reliable access time, so this file does. */
 const ACCESS_TIMES_NAME = 'access-times.json';
@@ -18,6 +18,7 @@ export default class CacheDirectory {
   accessTimes = new Map();
   bytesSinceEviction = 0;
   evictionMutex = new Mutex();
+  removedPrefixes = new Set();
 
   constructor({fileSystem, device}, {directory, temporaryDirectory, maxBytes}) {
     this.fileSystem = fileSystem;
@@ -66,13 +67,19 @@ export default class CacheDirectory {
     }).catch(noop);
   }
 
+  /** No file with `namePrefix` is stored again until `allowFiles`. */
   async removeFiles(namePrefix) {
+    this.removedPrefixes.add(namePrefix);
     const files = await this.listFiles();
     await Promise.all(
       files
         .filter(({name}) => name.startsWith(namePrefix))
         .map(({path}) => this.fileSystem.remove(path)),
     );
+  }
+
+  allowFiles(namePrefix) {
+    this.removedPrefixes.delete(namePrefix);
   }
 
   /** Enforces the size limit. Never rejects: the next call tries again. */
@@ -97,6 +104,7 @@ export default class CacheDirectory {
       await write(temporaryPath);
       const {sizeBytes} = await fileSystem.getFileInfo(temporaryPath);
       await fileSystem.moveFile(temporaryPath, this.getPath(name));
+      await this.discardIfRemoved(name);
       this.countWrittenBytes(sizeBytes);
     } catch (error) {
       await fileSystem.remove(temporaryPath);
@@ -104,6 +112,17 @@ export default class CacheDirectory {
       if (getErrorCode(error) !== ErrorCode.FILE_EXISTS) {
         throw error;
       }
+    }
+  }
+
+  /** `removeFiles` may have listed the directory before this file was in it. */
+  async discardIfRemoved(name) {
+    if ([...this.removedPrefixes].some(prefix => name.startsWith(prefix))) {
+      await this.fileSystem.remove(this.getPath(name));
+      throw new AppError(
+        ErrorCode.FILE_NOT_FOUND,
+        `name ${name} belongs to a removed document`,
+      );
     }
   }
 

@@ -55,11 +55,17 @@ export default class TileCache {
     await this.fileSystem.remove(cache.directory);
   }
 
+  /** Also refuses the files of work in progress, until `allowDocument`. */
   async removeDocument(contentHash) {
     await Promise.all([
       this.images.removeFiles(`${contentHash}-`),
       this.data.removeFiles(`${contentHash}-`),
     ]);
+  }
+
+  allowDocument(contentHash) {
+    this.images.allowFiles(`${contentHash}-`);
+    this.data.allowFiles(`${contentHash}-`);
   }
 
   /** Removes other versions and enforces the limits. Never rejects. */

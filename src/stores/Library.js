@@ -9,10 +9,18 @@ import Document from './models/Document';
 
 export default types
   .model('Library', {})
-  .volatile(() => ({documents: observable.map({}, {deep: false})}))
+  .volatile(() => ({
+    documents: observable.map({}, {deep: false}),
+    removingIds: new Set(),
+  }))
   .views(self => ({
     getDocument(id) {
       return self.documents.get(id);
+    },
+
+    /** A card or a search result can be tapped while sync removes its document. */
+    canOpenDocument(id) {
+      return self.documents.has(id) && !self.removingIds.has(id);
     },
 
     /** Returns the documents that have the same original. */
@@ -42,6 +50,7 @@ export default types
     function insertDocument(record) {
       const document = new Document(record, environment);
       self.documents.set(document.id, document);
+      environment.tileCache.allowDocument(document.contentHash);
       return document;
     }
 
@@ -84,11 +93,16 @@ export default types
         if (!document) {
           return;
         }
-        if (root.reader?.documentId === id) {
-          yield root.closeReader();
+        self.removingIds.add(id);
+        try {
+          if (root.reader?.documentId === id) {
+            yield root.closeReader();
+          }
+          yield root.annotations.discard(id);
+          yield document.removeFromStorage();
+        } finally {
+          self.removingIds.delete(id);
         }
-        yield root.annotations.discard(id);
-        yield document.removeFromStorage();
         self.documents.delete(id);
         yield self.removeUnusedCache(document.contentHash);
       }),

@@ -60,6 +60,9 @@ export default types
 
     /** @param {{pageIndex?: number, query?: string, matchOffset?: number}} target */
     openReader(documentId, target = {}) {
+      if (!self.library.canOpenDocument(documentId)) {
+        return Promise.resolve();
+      }
       self.closeReader();
       self.reader = Reader.create({documentId}, {...getEnv(self), root: self});
       return self.reader.start(target);

@@ -128,6 +128,7 @@ export default class FileImport {
   async #parseFile(file) {
     const {openDocument, password} = await this.#openFile(file);
     if (this.shouldSaveCover && password === undefined) {
+      this.environment.tileCache.allowDocument(file.contentHash);
       // A first page that fails to render does not make the others useless.
       await this.environment.coverStorage
         .saveCover(openDocument, file.contentHash)
