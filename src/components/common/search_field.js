@@ -6,7 +6,7 @@ import {FONT_FAMILY} from '../../theme/typography';
 import {createThemedStyles} from '../context/theme';
 import Icon from './icon';
 import IconButton from './icon_button';
-import {useInputAppearance} from './text_field';
+import {useInputAppearance} from './use_input_appearance';
 
 /**
  * The input is uncontrolled, so that it never interrupts Hangul composition.

@@ -3,19 +3,10 @@ import {TextInput, View} from 'react-native';
 import {getControlColor} from '../../theme/themes';
 import {RADIUS} from '../../theme/tokens';
 import {FONT_FAMILY} from '../../theme/typography';
-import {createThemedStyles, useTheme} from '../context/theme';
+import {createThemedStyles} from '../context/theme';
 import ErrorText from './error_text';
 import Text from './text';
-
-/** The colours and keyboard of a TextInput in the current theme. */
-export function useInputAppearance() {
-  const {colors, isDark} = useTheme();
-  return {
-    placeholderTextColor: colors.secondaryText,
-    cursorColor: colors.accent,
-    keyboardAppearance: isDark ? 'dark' : 'light',
-  };
-}
+import {useInputAppearance} from './use_input_appearance';
 
 /**
  * A labelled input with its error below it. Pass `defaultValue`, not `value`:

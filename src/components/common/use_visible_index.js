@@ -1,7 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
 
-const NO_SCROLL_ANCHOR = {disabled: true};
-
 /**
  * The rows at both ends may be cut off. Once the list is on screen they move
  * only as far as needed, so that a tapped row stays under the finger.
@@ -22,7 +20,7 @@ function scrollIntoView(list, index, isInitial) {
 }
 
 /**
- * Returns the props that make a FlashList bring the row at `index` into view
+ * Returns the props that make a List bring the row at `index` into view
  * whenever that index changes. A negative index leaves the list where it is.
  */
 export function useVisibleIndex(index) {
@@ -40,6 +38,5 @@ export function useVisibleIndex(index) {
   return {
     ref,
     onLoad: () => setIsLoaded(true),
-    maintainVisibleContentPosition: NO_SCROLL_ANCHOR,
   };
 }

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -7,11 +6,9 @@ import {getGridLayout} from '../../utils/library/grid_layout';
 import DocumentCard from '../cells/document_card';
 import DocumentRow from '../cells/document_row';
 import DownloadCell from '../cells/download';
+import List from '../common/list';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
-
-// FlashList would otherwise follow a document that the sort moves away.
-const FIXED_SCROLL_OFFSET = {disabled: true};
 
 const isDownload = item => 'progress' in item;
 const getItemType = item => (isDownload(item) ? 'download' : 'document');
@@ -58,14 +55,13 @@ export default observer(function DocumentList({items, isGrid, onOpenDialog}) {
   );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={items}
       numColumns={isGrid ? columnCount : 1}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: margin - gap / 2,

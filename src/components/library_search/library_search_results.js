@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,11 +5,10 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import LibrarySearchResultCell from '../cells/library_search_result';
 import EmptyState from '../common/empty_state';
+import List from '../common/list';
 import Text from '../common/text';
 import {useStores} from '../context/stores';
 import LibrarySearchStatus from './library_search_status';
-
-const NO_SCROLL_ANCHOR = {disabled: true};
 
 const getResultKey = ({documentId}) => documentId;
 const renderResult = ({item}) => <LibrarySearchResultCell result={item} />;
@@ -61,14 +59,13 @@ export default observer(function LibrarySearchResults({
   return (
     <View testID="library-search" aria-busy={isSearching} style={styles.fill}>
       <LibrarySearchStatus style={{paddingHorizontal}} />
-      <FlashList
+      <List
         ref={listRef}
         data={results}
         keyExtractor={getResultKey}
         renderItem={renderResult}
         ListEmptyComponent={<NoMatches />}
         ListFooterComponent={<CoverageNote />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

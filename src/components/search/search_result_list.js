@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useCallback, useEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import SearchResultCell from '../cells/search_result';
+import List from '../common/list';
 import {useVisibleIndex} from '../common/use_visible_index';
 
 const LIST_PADDING = 8;
@@ -28,7 +28,7 @@ export default observer(function SearchResultList({search}) {
   );
 
   return (
-    <FlashList
+    <List
       ref={ref}
       {...listProps}
       data={matches}

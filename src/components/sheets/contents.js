@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import ContentsEntryCell, {
 } from '../cells/contents_entry';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
+import List from '../common/list';
 import Sheet from '../common/sheet';
 import Spinner from '../common/spinner';
 import Text from '../common/text';
@@ -40,7 +40,7 @@ const ContentsTree = observer(function ContentsTree({contents}) {
   }
 
   return (
-    <FlashList
+    <List
       {...listProps}
       testID="contents-tree"
       data={visibleNodes}

@@ -1,11 +1,15 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ThumbnailCell from '../cells/thumbnail';
+import List from '../common/list';
 import {useVisibleIndex} from '../common/use_visible_index';
 
-function ThumbnailList({reader, pageIndexes, onSelect}) {
+export default observer(function ThumbnailList({
+  reader,
+  pageIndexes,
+  onSelect,
+}) {
   const insets = useSafeAreaInsets();
   const listProps = useVisibleIndex(
     pageIndexes.indexOf(reader.currentPageIndex),
@@ -17,7 +21,7 @@ function ThumbnailList({reader, pageIndexes, onSelect}) {
     [reader, onSelect],
   );
   return (
-    <FlashList
+    <List
       {...listProps}
       data={pageIndexes}
       keyExtractor={String}
@@ -26,6 +30,4 @@ function ThumbnailList({reader, pageIndexes, onSelect}) {
       contentContainerStyle={{paddingBottom: insets.bottom}}
     />
   );
-}
-
-export default observer(ThumbnailList);
+});
