@@ -32,19 +32,24 @@ export function createFakeFileSystem(store) {
   }
 
   async function assertNewPath(path) {
-    await getFileInfo(getParentPath(path));
-    if (await exists(path)) {
+    const [hasTarget] = await Promise.all([
+      exists(path),
+      getFileInfo(getParentPath(path)),
+    ]);
+    if (hasTarget) {
       throw new AppError(ErrorCode.FILE_EXISTS, `path ${path} already exists`);
     }
   }
 
-  async function readAllBytes(path) {
-    const bytes = await store.getBytes(path);
+  async function readByteRange(path, start, end) {
+    const bytes = await store.getBytes(path, start, end);
     if (!bytes) {
       throw createNotFoundError(path);
     }
     return bytes;
   }
+
+  const readAllBytes = path => readByteRange(path);
 
   async function writeAllBytes(path, bytes) {
     await getFileInfo(getParentPath(path));
@@ -85,18 +90,19 @@ export function createFakeFileSystem(store) {
     },
 
     readText: async path => strFromU8(await readAllBytes(path)),
-    readBytes: async (path, position, length) =>
-      (await readAllBytes(path)).slice(position, position + length),
+    readBytes: (path, position, length) =>
+      readByteRange(path, position, position + length),
     writeText: (path, text) => writeAllBytes(path, strToU8(text)),
     writeBase64: (path, data) => writeAllBytes(path, toByteArray(data)),
 
     async appendBase64(path, data) {
-      const head = await readAllBytes(path);
-      const tail = toByteArray(data);
-      const bytes = new Uint8Array(head.length + tail.length);
-      bytes.set(head);
-      bytes.set(tail, head.length);
-      await writeAllBytes(path, bytes);
+      const info = await getFileInfo(path);
+      const bytes = toByteArray(data);
+      const sizeBytes = info.sizeBytes + bytes.length;
+      await store.extendEntry(
+        {...info, sizeBytes, modifiedAtMs: Date.now()},
+        bytes,
+      );
     },
 
     async copyFile(sourcePath, targetPath) {
@@ -105,8 +111,11 @@ export function createFakeFileSystem(store) {
     },
 
     async moveFile(sourcePath, targetPath) {
-      await Promise.all([getFileInfo(sourcePath), assertNewPath(targetPath)]);
-      const paths = await listTreePaths(sourcePath);
+      const [paths] = await Promise.all([
+        listTreePaths(sourcePath),
+        getFileInfo(sourcePath),
+        assertNewPath(targetPath),
+      ]);
       await store.renameEntries(
         paths.map(path => [path, targetPath + path.slice(sourcePath.length)]),
       );

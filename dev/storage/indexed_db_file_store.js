@@ -25,8 +25,8 @@ export async function openIndexedDbFileStore(databaseName) {
 
   return {
     getInfo: async path => (await database.get('files', path))?.info,
-    getBytes: async path => {
-      const blob = await getBlob(path);
+    getBytes: async (path, start, end) => {
+      const blob = (await getBlob(path))?.slice(start, end);
       return blob && new Uint8Array(await blob.arrayBuffer());
     },
     listDescendants: async directory => {
@@ -37,6 +37,12 @@ export async function openIndexedDbFileStore(databaseName) {
       revokeObjectUrl(info.path);
       await database.put('files', {info, blob: bytes && new Blob([bytes])});
     },
+    extendEntry: async (info, bytes) => {
+      // The new Blob refers to the stored one, and does not read it.
+      const blob = new Blob([await getBlob(info.path), bytes]);
+      revokeObjectUrl(info.path);
+      await database.put('files', {info, blob});
+    },
     deleteEntries: paths =>
       runTransaction(paths, (store, path) => {
         revokeObjectUrl(path);
@@ -46,8 +52,10 @@ export async function openIndexedDbFileStore(databaseName) {
       runTransaction(pathPairs, async (store, [sourcePath, path]) => {
         const {info, blob} = await store.get(sourcePath);
         revokeObjectUrl(sourcePath);
-        await store.delete(sourcePath);
-        await store.put({info: {...info, path}, blob});
+        await Promise.all([
+          store.delete(sourcePath),
+          store.put({info: {...info, path}, blob}),
+        ]);
       }),
     getUri: async ({path}) => {
       const blob = await getBlob(path);
