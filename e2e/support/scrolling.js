@@ -1,5 +1,5 @@
 /** Runs in the browser. */
-async function scrollAndMeasure({pageCount, pagesPerSecond}) {
+export async function scrollAndMeasure({pageCount, pagesPerSecond}) {
   const {viewport, pageSizes} = window.galpi.root.reader;
   const viewportElement = document.querySelector('[data-testid="viewport"]');
   const scroller = document.querySelector('[data-testid="page-scroller"]');
@@ -15,8 +15,12 @@ async function scrollAndMeasure({pageCount, pagesPerSecond}) {
       const box = page.getBoundingClientRect();
       return box.bottom > top && box.top < bottom;
     });
+    // An image that has not begun to fade in leaves its page blank.
     const hasImage = page =>
-      [...page.querySelectorAll('img')].some(image => image.complete);
+      [...page.querySelectorAll('img')].some(
+        ({complete, parentElement}) =>
+          complete && parentElement.checkVisibility({opacityProperty: true}),
+      );
     return {
       pageCount: pages.length,
       imageCount: scroller.querySelectorAll('img').length,
