@@ -2,21 +2,10 @@ import {applySnapshot, flow, getEnv, getSnapshot, types} from 'mobx-state-tree';
 import {loadDeviceId} from '../api/device_id';
 import i18n from '../locales';
 import {THEME_NAMES} from '../theme/themes';
+import {DEFAULT_RECENT_COLORS, DEFAULT_TOOL_PRESETS} from '../utils/ink/tools';
+import {FILTER_NAMES, SORT_NAMES} from '../utils/library/document_list';
 
 const SETTINGS_KEY = 'settings';
-
-/** Widths are in the page's own points. */
-const DEFAULT_TOOL_PRESETS = {
-  pen: {color: '#2563EB', width: 1.5},
-  pencil: {color: '#6B7280', width: 1.5},
-  highlighter: {color: '#FFD400', width: 14},
-};
-
-const DEFAULT_RECENT_COLORS = {
-  pen: ['#1A1A1A', '#2563EB', '#E5342B'],
-  pencil: ['#6B7280', '#2563EB', '#E5342B'],
-  highlighter: ['#FFD400', '#3DDC84', '#FF6FB5'],
-};
 
 /** An enumeration that defaults to its first value. */
 function createChoiceType(values) {
@@ -34,8 +23,8 @@ export default types
     isHighlighterSnapEnabled: true,
     isFingerHintDismissed: false,
     isTwoPageView: false,
-    librarySort: createChoiceType(['recent', 'name', 'added']),
-    libraryFilter: createChoiceType(['all', 'korean', 'pdf']),
+    librarySort: createChoiceType(SORT_NAMES),
+    libraryFilter: createChoiceType(FILTER_NAMES),
     libraryLayout: createChoiceType(['grid', 'list']),
   })
   .volatile(() => ({deviceId: null}))

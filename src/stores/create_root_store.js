@@ -4,15 +4,15 @@ import DocumentStorage from '../api/DocumentStorage';
 import EngineClient from '../api/EngineClient';
 import PackageArchive from '../api/PackageArchive';
 import PageRenderer from '../api/PageRenderer';
-import TileCache from '../api/TileCache';
 import {createStoragePaths} from '../api/storage_paths';
+import TileCache from '../api/TileCache';
 import Root from './Root';
 
 /** The services and the API objects built on them, as `getEnv` returns them. */
 function createEnvironment(services) {
   const environment = {...services};
   environment.paths = createStoragePaths(services.fileSystem);
-  environment.engineClient = new EngineClient(environment);
+  environment.engineClient = new EngineClient();
   environment.pageRenderer = new PageRenderer(environment);
   environment.tileCache = new TileCache(environment);
   environment.coverStorage = new CoverStorage(environment);

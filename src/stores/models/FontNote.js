@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import {flow, getRoot, types} from 'mobx-state-tree';
 
 /** Listing the fonts occupies the engine, so the first pages render before it. */
@@ -38,9 +37,7 @@ export default types
 
       /** After a failed write, the note returns at the next launch. */
       dismiss() {
-        return getRoot(self)
-          .document.update({isFontNoteDismissed: true})
-          .catch(noop);
+        return getRoot(self).document.update({isFontNoteDismissed: true});
       },
     };
   });

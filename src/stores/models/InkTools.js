@@ -1,14 +1,11 @@
 import {getEnv, types} from 'mobx-state-tree';
-import {addRecentColor, Tool} from '../../utils/ink/tools';
+import {addRecentColor, DRAWING_TOOLS, Tool} from '../../utils/ink/tools';
 
 /** The selected tool. Each tool's preset and recent colours are settings. */
 export default types
   .model('InkTools', {
     // The eraser leaves this as it is, so that the user can return to it.
-    drawingTool: types.optional(
-      types.enumeration([Tool.PEN, Tool.PENCIL, Tool.HIGHLIGHTER]),
-      Tool.PEN,
-    ),
+    drawingTool: types.optional(types.enumeration(DRAWING_TOOLS), Tool.PEN),
     isEraserSelected: false,
   })
   .views(self => ({

@@ -5,6 +5,8 @@ export const Tool = Object.freeze({
   ERASER: 'eraser',
 });
 
+export const DRAWING_TOOLS = [Tool.PEN, Tool.PENCIL, Tool.HIGHLIGHTER];
+
 /** At this pressure the pencil has its nominal width. */
 export const DEFAULT_PRESSURE = 0.5;
 
@@ -45,6 +47,22 @@ const HIGHLIGHTER_OPTIONS = {
     gray: '#9AA3B2',
   },
   widths: [6, 10, 14, 18, 24],
+};
+
+const {black, blue, gray, red} = INK_OPTIONS.colors;
+const {green, pink, yellow} = HIGHLIGHTER_OPTIONS.colors;
+
+/** Widths are in page points. */
+export const DEFAULT_TOOL_PRESETS = {
+  [Tool.PEN]: {color: blue, width: 1.5},
+  [Tool.PENCIL]: {color: gray, width: 1.5},
+  [Tool.HIGHLIGHTER]: {color: yellow, width: 14},
+};
+
+export const DEFAULT_RECENT_COLORS = {
+  [Tool.PEN]: [black, blue, red],
+  [Tool.PENCIL]: [gray, blue, red],
+  [Tool.HIGHLIGHTER]: [yellow, green, pink],
 };
 
 export function getToolOptions(tool) {
