@@ -1,8 +1,9 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
+import MenuButton from '../common/menu_button';
 import {useWindowClass} from '../common/use_window_class';
 import {useStores} from '../context/stores';
-import ActionMenuButton from './action_menu_button';
+import {createExportActions} from '../export/export_actions';
 import {showContents} from './contents_button';
 import {createThemeActions} from './theme_button';
 
@@ -13,14 +14,14 @@ function createNavigationActions(reader, t) {
       title: t('reader.thumbnails'),
       icon: 'sidebar',
       isDisabled: !reader.isReady,
-      run: reader.toggleSidebar,
+      onSelect: reader.toggleSidebar,
     },
     {
       id: 'contents',
       title: t('reader.contents'),
       icon: 'contents',
       isDisabled: !reader.isReady,
-      run: () => showContents(reader),
+      onSelect: () => showContents(reader),
     },
   ];
 }
@@ -32,7 +33,8 @@ function createBookmarkAction(reader, t) {
     title: t(isBookmarked ? 'reader.removeBookmark' : 'reader.addBookmark'),
     icon: isBookmarked ? 'bookmarkRemove' : 'bookmark',
     isDisabled: !reader.isReady,
-    run: () => reader.annotationSet.toggleBookmark(reader.currentPageIndex),
+    onSelect: () =>
+      reader.annotationSet.toggleBookmark(reader.currentPageIndex),
   };
 }
 
@@ -42,21 +44,8 @@ function createTwoPageAction(settings, t) {
     title: t('reader.twoPageView'),
     icon: 'twoPages',
     isChecked: settings.isTwoPageView,
-    run: () => settings.update({isTwoPageView: !settings.isTwoPageView}),
+    onSelect: () => settings.update({isTwoPageView: !settings.isTwoPageView}),
   };
-}
-
-function createExportActions({exporter, pdfExport}, documentId, t) {
-  return [
-    {id: 'exportPdf', icon: 'exportPdf', runExport: pdfExport.requestExport},
-    {id: 'exportPackage', icon: 'package', runExport: exporter.exportPackage},
-    {id: 'exportOriginal', icon: 'share', runExport: exporter.exportOriginal},
-  ].map(({id, icon, runExport}) => ({
-    id,
-    title: t(`library.menu.${id}`),
-    icon,
-    run: () => runExport(documentId),
-  }));
 }
 
 /** A compact window has no room for some bar buttons, so they move in here. */
@@ -71,7 +60,5 @@ export default observer(function OverflowButton({reader}) {
     isCompact ? createThemeActions(root.settings, t) : [],
     createExportActions(root, reader.documentId, t),
   ].flat();
-  return (
-    <ActionMenuButton icon="more" label={t('reader.more')} actions={actions} />
-  );
+  return <MenuButton icon="more" label={t('reader.more')} actions={actions} />;
 });

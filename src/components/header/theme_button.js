@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {THEME_NAMES} from '../../theme/themes';
+import MenuButton from '../common/menu_button';
 import {useStores} from '../context/stores';
-import ActionMenuButton from './action_menu_button';
 
 const THEME_ICONS = {
   light: 'themeLight',
@@ -16,7 +16,7 @@ export function createThemeActions(settings, t) {
     title: t(`settings.themes.${theme}`),
     icon: THEME_ICONS[theme],
     isChecked: settings.theme === theme,
-    run: () => settings.update({theme}),
+    onSelect: () => settings.update({theme}),
   }));
 }
 
@@ -24,7 +24,7 @@ export default observer(function ThemeButton() {
   const {t} = useTranslation();
   const {settings} = useStores();
   return (
-    <ActionMenuButton
+    <MenuButton
       icon="theme"
       label={t('reader.theme')}
       actions={createThemeActions(settings, t)}

@@ -42,25 +42,27 @@ export default observer(function LibraryToolbar() {
   const {isCompact} = useWindowClass();
   const otherLayout = settings.libraryLayout === 'grid' ? 'list' : 'grid';
   const layoutTitle = t(`library.layout.${otherLayout}`);
-  const layoutAction = {id: otherLayout, title: layoutTitle, icon: otherLayout};
+  const toggleLayout = () => settings.update({libraryLayout: otherLayout});
+  const layoutAction = {
+    id: otherLayout,
+    title: layoutTitle,
+    icon: otherLayout,
+    onSelect: toggleLayout,
+  };
   const sortTitle = t(`library.sort.${settings.librarySort}`);
   const sortActions = SORT_NAMES.map(sortName => ({
     id: sortName,
     title: t(`library.sort.${sortName}`),
     isChecked: sortName === settings.librarySort,
+    onSelect: () => settings.update({librarySort: sortName}),
   }));
-
-  const toggleLayout = () => settings.update({libraryLayout: otherLayout});
-  const selectAction = id =>
-    id === otherLayout ? toggleLayout() : settings.update({librarySort: id});
 
   return (
     <View style={styles.toolbar}>
       <FilterChips />
       <Menu
         label={t('library.sort.label', {order: sortTitle})}
-        actions={isCompact ? [...sortActions, layoutAction] : sortActions}
-        onSelect={selectAction}>
+        actions={isCompact ? [...sortActions, layoutAction] : sortActions}>
         <View style={styles.sort}>
           <Icon name="sort" size={18} color="secondaryText" />
           {!isCompact && (

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {SyncState} from '../../stores/enums/sync';
 import {useStores} from '../context/stores';
+import {createExportActions} from '../export/export_actions';
 
 /**
  * Returns the Menu props of a document. Call it from an observer.
@@ -9,31 +10,30 @@ import {useStores} from '../context/stores';
  */
 export function useDocumentMenu(document, onOpenDialog) {
   const {t} = useTranslation();
-  const {exporter, pdfExport, sync} = useStores();
+  const root = useStores();
   const documentId = document.id;
-  const handlers = {
-    resolveConflict: () => sync.showConflict(documentId),
-    rename: () => onOpenDialog({type: 'rename', documentId}),
-    exportPackage: () => exporter.exportPackage(documentId),
-    exportPdf: () => pdfExport.requestExport(documentId),
-    exportOriginal: () => exporter.exportOriginal(documentId),
-    delete: () => onOpenDialog({type: 'delete', documentId}),
+  const conflictAction = {
+    id: 'resolveConflict',
+    title: t('library.menu.resolveConflict'),
+    icon: 'alert',
+    onSelect: () => root.sync.showConflict(documentId),
   };
-  const hasConflict = document.syncState === SyncState.CONFLICT;
   const actions = [
-    ...(hasConflict ? [{id: 'resolveConflict', icon: 'alert'}] : []),
-    {id: 'rename', icon: 'rename'},
-    {id: 'exportPackage', icon: 'package'},
-    {id: 'exportPdf', icon: 'exportPdf'},
-    {id: 'exportOriginal', icon: 'share'},
-    {id: 'delete', icon: 'delete', isDestructive: true},
+    ...(document.syncState === SyncState.CONFLICT ? [conflictAction] : []),
+    {
+      id: 'rename',
+      title: t('library.menu.rename'),
+      icon: 'rename',
+      onSelect: () => onOpenDialog({type: 'rename', documentId}),
+    },
+    ...createExportActions(root, documentId, t),
+    {
+      id: 'delete',
+      title: t('library.menu.delete'),
+      icon: 'delete',
+      isDestructive: true,
+      onSelect: () => onOpenDialog({type: 'delete', documentId}),
+    },
   ];
-  return {
-    label: t('library.menu.label', {title: document.title}),
-    actions: actions.map(action => ({
-      ...action,
-      title: t(`library.menu.${action.id}`),
-    })),
-    onSelect: actionId => handlers[actionId](),
-  };
+  return {label: t('library.menu.label', {title: document.title}), actions};
 }
