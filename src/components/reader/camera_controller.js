@@ -1,7 +1,7 @@
 import {cancelAnimation, scrollTo} from 'react-native-reanimated';
 
 /** What sets the camera's vertical offset. */
-export const Driver = Object.freeze({
+export const OffsetSource = Object.freeze({
   SCROLL_VIEW: 'scrollView',
   PAN: 'pan',
   ZOOM: 'zoom',
@@ -23,8 +23,15 @@ const SCROLL_TOLERANCE = 1.5;
  * layout and a new scroll offset therefore need not land in the same frame.
  */
 export function createCameraController(sharedValues, scrollViewRef) {
-  const {request, bounds, contentWidth, offsetX, offsetY, scrollY, driver} =
-    sharedValues;
+  const {
+    request,
+    bounds,
+    contentWidth,
+    offsetX,
+    offsetY,
+    scrollY,
+    offsetSource,
+  } = sharedValues;
 
   function getValues() {
     'worklet';
@@ -49,13 +56,13 @@ export function createCameraController(sharedValues, scrollViewRef) {
 
   function followScrollView() {
     'worklet';
-    driver.set(Driver.SCROLL_VIEW);
+    offsetSource.set(OffsetSource.SCROLL_VIEW);
     offsetY.set(scrollY.get());
   }
 
   function alignScrollView(y, attemptCount) {
     'worklet';
-    if (driver.get() !== Driver.NONE || offsetY.get() !== y) {
+    if (offsetSource.get() !== OffsetSource.NONE || offsetY.get() !== y) {
       return;
     }
     if (isScrollViewAligned() || attemptCount === MAX_SCROLL_ATTEMPT_COUNT) {
@@ -66,18 +73,19 @@ export function createCameraController(sharedValues, scrollViewRef) {
     requestAnimationFrame(() => alignScrollView(y, attemptCount + 1));
   }
 
-  /** Scrolls to the camera's offset, then lets the ScrollView drive again. */
+  /** Scrolls to the camera's offset, then follows the ScrollView again. */
   function releaseToScrollView() {
     'worklet';
-    driver.set(Driver.NONE);
+    offsetSource.set(OffsetSource.NONE);
     alignScrollView(offsetY.get(), 0);
   }
 
   function trackScroll(y) {
     'worklet';
     scrollY.set(y);
-    const hasArrived = driver.get() === Driver.NONE && isScrollViewAligned();
-    if (driver.get() === Driver.SCROLL_VIEW || hasArrived) {
+    const hasArrived =
+      offsetSource.get() === OffsetSource.NONE && isScrollViewAligned();
+    if (offsetSource.get() === OffsetSource.SCROLL_VIEW || hasArrived) {
       followScrollView();
     }
   }
@@ -87,8 +95,8 @@ export function createCameraController(sharedValues, scrollViewRef) {
     request.set(newRequest);
     bounds.set(newBounds);
     // A zoom in progress wins, and sends its own result to the store.
-    if (driver.get() !== Driver.ZOOM) {
-      driver.set(Driver.NONE);
+    if (offsetSource.get() !== OffsetSource.ZOOM) {
+      offsetSource.set(OffsetSource.NONE);
       setValues(newRequest.camera);
       releaseToScrollView();
     }
@@ -96,7 +104,7 @@ export function createCameraController(sharedValues, scrollViewRef) {
 
   function stopPanMomentum() {
     'worklet';
-    if (driver.get() !== Driver.ZOOM) {
+    if (offsetSource.get() !== OffsetSource.ZOOM) {
       cancelAnimation(offsetX);
       cancelAnimation(offsetY);
     }
@@ -105,7 +113,7 @@ export function createCameraController(sharedValues, scrollViewRef) {
   function stopMomentum() {
     'worklet';
     stopPanMomentum();
-    if (driver.get() === Driver.SCROLL_VIEW) {
+    if (offsetSource.get() === OffsetSource.SCROLL_VIEW) {
       scrollTo(scrollViewRef, 0, scrollY.get(), false);
     }
   }

@@ -6,7 +6,7 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
-import {createCameraController, Driver} from './camera_controller';
+import {createCameraController, OffsetSource} from './camera_controller';
 
 /**
  * Connects `viewport` to a camera controller: requests go to the UI thread, and
@@ -21,11 +21,11 @@ export function useCamera(viewport) {
   const offsetX = useSharedValue(cameraRequest.camera.x);
   const offsetY = useSharedValue(cameraRequest.camera.y);
   const scrollY = useSharedValue(0);
-  const driver = useSharedValue(Driver.NONE);
+  const offsetSource = useSharedValue(OffsetSource.NONE);
 
   const [camera] = useState(() =>
     createCameraController(
-      {request, bounds, contentWidth, offsetX, offsetY, scrollY, driver},
+      {request, bounds, contentWidth, offsetX, offsetY, scrollY, offsetSource},
       scrollViewRef,
     ),
   );

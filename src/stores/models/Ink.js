@@ -3,6 +3,7 @@ import {reaction} from 'mobx';
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {createBand} from '../../utils/ink/highlight_band';
 import {getToolOpacity, Tool} from '../../utils/ink/tools';
+import {InputPhase, InputToolType} from '../enums/input';
 import ActiveStroke from './ActiveStroke';
 import Eraser from './Eraser';
 import InkHistory from './InkHistory';
@@ -96,9 +97,11 @@ export default types
     function beginContact({toolType, buttons}) {
       // A finger that is down when the stylus lands is the writer's hand.
       endContact({isCancelled: self.contact?.isFinger});
-      const isFinger = toolType === 'finger';
+      const isFinger = toolType === InputToolType.FINGER;
       const isErasing =
-        self.tools.isEraserSelected || toolType === 'eraser' || buttons === 1;
+        self.tools.isEraserSelected ||
+        toolType === InputToolType.ERASER ||
+        buttons === 1;
       const target = isErasing ? self.eraser : self.activeStroke;
       self.contact = {isFinger, target};
       getRoot(self).annotationSet.setStrokeInProgress(true);
@@ -159,20 +162,20 @@ export default types
 
       /**
        * @param {object} event An event of the StylusInput service, or the same
-       *   with `toolType: 'finger'`. Its samples are in viewport coordinates.
+       *   with the toolType FINGER. Its samples are in viewport coordinates.
        */
       handleInput(event) {
-        const isFinger = event.toolType === 'finger';
+        const isFinger = event.toolType === InputToolType.FINGER;
         if (!self.isAnnotating || (isFinger && self.isTouchBlocked)) {
           return;
         }
-        if (event.phase === 'begin') {
+        if (event.phase === InputPhase.BEGIN) {
           beginContact(event);
         }
         if (self.contact?.isFinger !== isFinger) {
           return;
         }
-        if (event.phase === 'cancel') {
+        if (event.phase === InputPhase.CANCEL) {
           endContact({isCancelled: true});
           return;
         }
@@ -180,7 +183,7 @@ export default types
         if (samples.length > 0) {
           self.contact.target.addSamples(samples);
         }
-        if (event.phase === 'end') {
+        if (event.phase === InputPhase.END) {
           endContact();
         }
       },

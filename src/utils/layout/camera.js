@@ -13,8 +13,8 @@
  *   viewport's size in points, and the layout's height in content widths.
  */
 
-export const MIN_ZOOM = 0.5;
-export const MAX_ZOOM = 4;
+const MIN_ZOOM = 0.5;
+const MAX_ZOOM = 4;
 
 /** The height at the top and at the bottom that floating controls can cover. */
 export const CONTROL_INSET = 88;

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 /** Larger images stall the engine bridge, and Android downsamples them. */
-export const MAX_TILE_SIZE_PX = 1024;
+const MAX_TILE_SIZE_PX = 1024;
 
 /** The longer side of a base image: headings are legible and it renders fast. */
 const BASE_IMAGE_SIZE_PX = 800;

@@ -1,15 +1,18 @@
 import {Gesture} from 'react-native-gesture-handler';
 import {withDecay} from 'react-native-reanimated';
 import {clampCamera, getMaxOffsetY} from '../../../utils/layout/camera';
-import {Driver} from '../camera_controller';
+import {OffsetSource} from '../camera_controller';
 
 /** A vertical swipe that strays less than this does not move sideways. */
 const ACTIVATION_DISTANCE = 12;
 
 function canPan(camera) {
   'worklet';
-  const driver = camera.driver.get();
-  return driver === Driver.SCROLL_VIEW || driver === Driver.PAN;
+  const offsetSource = camera.offsetSource.get();
+  return (
+    offsetSource === OffsetSource.SCROLL_VIEW ||
+    offsetSource === OffsetSource.PAN
+  );
 }
 
 function moveCamera(camera, distanceX, distanceY) {
@@ -21,7 +24,7 @@ function moveCamera(camera, distanceX, distanceY) {
   );
   camera.offsetX.set(target.x);
   if (distanceY !== 0) {
-    camera.driver.set(Driver.PAN);
+    camera.offsetSource.set(OffsetSource.PAN);
     camera.offsetY.set(target.y);
   }
 }
@@ -34,11 +37,11 @@ function startMomentum(camera, velocityX, velocityY) {
     const clamp = [0, contentWidth - bounds.width];
     camera.offsetX.set(withDecay({velocity: velocityX, clamp}));
   }
-  if (camera.driver.get() === Driver.PAN) {
+  if (camera.offsetSource.get() === OffsetSource.PAN) {
     const clamp = [0, getMaxOffsetY(contentWidth, bounds)];
     camera.offsetY.set(
       withDecay({velocity: velocityY, clamp}, () => {
-        if (camera.driver.get() === Driver.PAN) {
+        if (camera.offsetSource.get() === OffsetSource.PAN) {
           camera.releaseToScrollView();
         }
       }),

@@ -31,23 +31,23 @@ export function useViewportGestures({
   isFingerDrawing,
 }) {
   const pinchState = useSharedValue({});
-  const isStroking = useSharedValue(false);
+  const isStrokeActive = useSharedValue(false);
 
   return useMemo(() => {
     const {setCamera} = reader.viewport;
-    const canRead = !isLocked && !isFingerDrawing;
+    const canNavigate = !isLocked && !isFingerDrawing;
     const canDraw = !isLocked && isFingerDrawing;
 
     const scrollView = Gesture.Native();
     const drawing = createFingerDrawing(
       camera,
       reader.ink.handleInput,
-      isStroking,
+      isStrokeActive,
     )
       .enabled(canDraw)
       .blocksExternalGesture(scrollView);
     const content = createHorizontalPan(camera)
-      .enabled(canRead)
+      .enabled(canNavigate)
       .simultaneousWithExternalGesture(scrollView);
     const viewport = Gesture.Race(
       Gesture.Simultaneous(
@@ -58,12 +58,12 @@ export function useViewportGestures({
           .enabled(canDraw)
           .simultaneousWithExternalGesture(drawing),
       ),
-      createLongPress(reader).enabled(canRead),
+      createLongPress(reader).enabled(canNavigate),
       Gesture.Exclusive(
-        createDoubleTap(camera, setCamera).enabled(canRead),
-        createTap(reader).enabled(canRead),
+        createDoubleTap(camera, setCamera).enabled(canNavigate),
+        createTap(reader).enabled(canNavigate),
       ),
     );
     return {viewport, scrollView, content, drawing};
-  }, [camera, isFingerDrawing, isLocked, isStroking, reader, pinchState]);
+  }, [camera, isFingerDrawing, isLocked, isStrokeActive, reader, pinchState]);
 }

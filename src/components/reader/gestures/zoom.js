@@ -11,7 +11,7 @@ import {
   isZoomIntended,
   snapZoom,
 } from '../../../utils/layout/zoom';
-import {Driver} from '../camera_controller';
+import {OffsetSource} from '../camera_controller';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_MAX_DISTANCE = 36;
@@ -28,7 +28,7 @@ function getZoom(camera) {
 
 function commitZoom(camera, onZoomEnd, result) {
   'worklet';
-  camera.driver.set(Driver.NONE);
+  camera.offsetSource.set(OffsetSource.NONE);
   scheduleOnRN(onZoomEnd, result);
 }
 
@@ -42,7 +42,7 @@ export function createPinch(camera, onZoomEnd, state) {
     state.set({...state.get(), ...fields});
   }
 
-  function zoomAround(viewportPoint, scale) {
+  function zoomAroundPoint(viewportPoint, scale) {
     'worklet';
     const anchor = state.get().anchor ?? {
       layoutPoint: getLayoutPoint(camera.getValues(), viewportPoint),
@@ -51,7 +51,7 @@ export function createPinch(camera, onZoomEnd, state) {
     const {layoutPoint, baseZoom} = anchor;
     const zoom = snapZoom(baseZoom * scale);
     updateState({anchor, isZooming: true});
-    camera.driver.set(Driver.ZOOM);
+    camera.offsetSource.set(OffsetSource.ZOOM);
     camera.setValues(
       createAnchoredCamera(
         {zoom, layoutPoint, viewportPoint},
@@ -76,7 +76,7 @@ export function createPinch(camera, onZoomEnd, state) {
       const {isZooming, touchCenter} = state.get();
       if (numberOfPointers !== 1 && (isZooming || isZoomIntended(scale))) {
         // A pinch on a trackpad has a focal point but no touches.
-        zoomAround(touchCenter ?? {x: focalX, y: focalY}, scale);
+        zoomAroundPoint(touchCenter ?? {x: focalX, y: focalY}, scale);
       }
     })
     .onFinalize(() => {
@@ -100,7 +100,7 @@ export function createDoubleTap(camera, onZoomEnd) {
         {zoom, layoutPoint, viewportPoint},
         camera.bounds.get(),
       );
-      camera.driver.set(Driver.ZOOM);
+      camera.offsetSource.set(OffsetSource.ZOOM);
       camera.offsetX.set(withTiming(target.x, ZOOM_TIMING));
       camera.offsetY.set(withTiming(target.y, ZOOM_TIMING));
       camera.contentWidth.set(
