@@ -11,7 +11,7 @@ import {ThemeContext, useTheme} from '../components/context/theme';
 import EngineView from '../components/engine/engine_view';
 import ExportDialogs from '../components/export/export_dialogs';
 import ImportDialogs from '../components/import/import_dialogs';
-import PdfExportDialogs from '../components/pdf_export/pdf_export_dialogs';
+import ExportPasswordDialog from '../components/export/export_password_dialog';
 import '../components/sheets/sheets';
 import ConflictDialog from '../components/sync/conflict_dialog';
 import i18n from '../locales';
@@ -55,7 +55,7 @@ const AppContent = observer(function AppContent() {
         <MainStack />
         <ImportDialogs />
         <ExportDialogs />
-        <PdfExportDialogs />
+        <ExportPasswordDialog />
         <ConflictDialog />
       </SheetProvider>
     </ErrorBoundary>

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import PasswordDialog from '../common/password_dialog';
 import {useStores} from '../context/stores';
 
-export default observer(function PdfExportDialogs() {
+export default observer(function ExportPasswordDialog() {
   const {pdfExport} = useStores();
   const prompt = pdfExport.passwordPrompt;
   return (
