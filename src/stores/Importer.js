@@ -49,8 +49,7 @@ export default types
       const fileImport = new FileImport(getRoot(self), {
         sourceFile,
         signal,
-        // A cover would delay page 1. The Library renders it when it is shown.
-        shouldSaveCover: !shouldOpen,
+        shouldAwaitCover: !shouldOpen,
         requestAnswer: self.requestAnswer,
       });
       try {

@@ -23,19 +23,21 @@ export default class FileImport {
   // Open until `releaseResources`, so that no background work takes the engine
   // before a Reader has reused the parse.
   #connection = null;
+  #coverWrite = null;
 
   /**
    * @param {object} options
-   * @param {boolean} options.shouldSaveCover
+   * @param {boolean} options.shouldAwaitCover Without the wait, the engine lays
+   *   out page 1 for the cover while the app mounts the Reader.
    * @param {(prompt: object) => Promise<string>} options.requestAnswer Rejects
    *   with CANCELLED when the user dismisses the prompt.
    */
-  constructor(root, {sourceFile, signal, shouldSaveCover, requestAnswer}) {
+  constructor(root, {sourceFile, signal, shouldAwaitCover, requestAnswer}) {
     this.root = root;
     this.environment = getEnv(root);
     this.sourceFile = sourceFile;
     this.signal = signal;
-    this.shouldSaveCover = shouldSaveCover;
+    this.shouldAwaitCover = shouldAwaitCover;
     this.requestAnswer = requestAnswer;
     const {device, paths} = this.environment;
     this.directory = `${paths.stagingDirectory}/${device.createUuid()}`;
@@ -74,8 +76,9 @@ export default class FileImport {
   }
 
   /** Never rejects: the next launch empties the staging directory. */
-  releaseResources() {
-    return Promise.allSettled([
+  async releaseResources() {
+    await this.#coverWrite;
+    await Promise.allSettled([
       this.#connection?.close(),
       this.environment.fileSystem.remove(this.directory),
       this.sourceFile.release(),
@@ -127,12 +130,15 @@ export default class FileImport {
 
   async #parseFile(file) {
     const {openDocument, password} = await this.#openFile(file);
-    if (this.shouldSaveCover && password === undefined) {
+    if (password === undefined) {
       this.environment.tileCache.allowDocument(file.contentHash);
       // A first page that fails to render does not make the others useless.
-      await this.environment.coverStorage
+      this.#coverWrite = this.environment.coverStorage
         .saveCover(openDocument, file.contentHash)
         .catch(noop);
+    }
+    if (this.shouldAwaitCover) {
+      await this.#coverWrite;
     }
     return {pageCount: openDocument.pageCount, password};
   }
