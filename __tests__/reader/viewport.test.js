@@ -42,6 +42,22 @@ test('scrolling to the end makes the last of several visible pages current', asy
   expect(viewport.currentPageIndex).toBe(19);
 });
 
+test('only the visible page is mounted when a document opens', async () => {
+  const {viewport} = await openTestReader();
+
+  viewport.showPage(10);
+
+  expect(viewport.mountedPageIndexes).toEqual([10]);
+});
+
+test('prefetching mounts the pages around the visible one', async () => {
+  const {viewport} = await openTestReader();
+
+  viewport.startPrefetching();
+
+  expect(viewport.mountedPageIndexes).toEqual([0, 1, 2, 3]);
+});
+
 test('more pages are mounted ahead of a forward scroll', async () => {
   const {viewport} = await openTestReader();
   viewport.showPage(10);

@@ -11,6 +11,9 @@ import PageText from './page_text';
 import PageTint from './page_tint';
 import {usePageImages} from './use_page_images';
 
+/** Leaves the thread to the frame that shows the page. */
+const PREFETCH_DELAY_MS = 50;
+
 export default observer(function Page({reader, pageIndex}) {
   const styles = useStyles();
   const {session, viewport} = reader;
@@ -19,12 +22,17 @@ export default observer(function Page({reader, pageIndex}) {
     usePageImages(reader, pageIndex);
   const pageProps = {reader, pageIndex};
 
-  // After a reopen from the cache, the parse waits until the page is shown.
+  // Other pages, and the parse after a reopen, wait until a page is shown.
   useEffect(() => {
-    if (isSharp) {
-      session.preload();
+    if (!isSharp) {
+      return undefined;
     }
-  }, [isSharp, session]);
+    const timeout = setTimeout(() => {
+      viewport.startPrefetching();
+      session.preload();
+    }, PREFETCH_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [isSharp, session, viewport]);
 
   return (
     <View

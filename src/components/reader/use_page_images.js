@@ -42,7 +42,10 @@ function useRequiredImages({viewport, pageSizes}, pageIndex) {
   const tileSource = {viewport, page, grid, pageWidth};
   return {
     baseImage: useMemo(() => createBaseImage(page, pageSize), [page, pageSize]),
-    tiles: useTiles(tileSource, PREFETCH_MARGINS),
+    tiles: useTiles(
+      tileSource,
+      viewport.isPrefetching ? PREFETCH_MARGINS : VISIBLE_MARGINS,
+    ),
     visibleTiles: useTiles(tileSource, VISIBLE_MARGINS),
     tileScale: grid.scale,
   };

@@ -75,6 +75,7 @@ export default ViewportGeometry.named('Viewport')
       if (Math.abs(distance) / intervalMs > FAST_SCROLL_SPEED) {
         lastFastScrollTime = now;
       }
+      self.isPrefetching = true;
       self.isScrolling = true;
       self.isScrollingFast = now - lastFastScrollTime < SCROLL_TIMEOUT_MS;
       scheduleScrollEnd();
@@ -195,6 +196,10 @@ export default ViewportGeometry.named('Viewport')
           self.offsetY = y;
           trackScroll(distance);
         }
+      },
+
+      startPrefetching() {
+        self.isPrefetching = true;
       },
 
       endScroll() {

@@ -33,6 +33,8 @@ export default types
     offsetX: 0,
     offsetY: 0,
     isScrollingForward: true,
+    // Off until the first page is shown, which anything offscreen would delay.
+    isPrefetching: false,
   }))
   .views(self => ({
     get layout() {
@@ -126,6 +128,9 @@ export default types
     }
 
     function findMountedPages() {
+      if (!self.isPrefetching) {
+        return findVisiblePages();
+      }
       return self.isScrollingForward
         ? findNearbyPages(ROWS_BEHIND, ROWS_AHEAD)
         : findNearbyPages(ROWS_AHEAD, ROWS_BEHIND);
