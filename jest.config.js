@@ -50,6 +50,12 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/device/'],
+      // Time passes only when a test advances it. MobX-State-Tree flows and React
+      // need the queues that stay real.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+      },
     },
     createDeviceProject('ios'),
     createDeviceProject('android'),

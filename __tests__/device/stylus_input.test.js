@@ -19,6 +19,15 @@ test('a native batch of samples reaches onInput', () => {
   expect(onInput).toHaveBeenCalledWith(nativeEvent);
 });
 
+test('a native double tap reaches onDoubleTap', () => {
+  const onDoubleTap = jest.fn();
+  render(<StylusInput isEnabled onDoubleTap={onDoubleTap} />);
+
+  fireEvent(screen.root, 'stylusDoubleTap');
+
+  expect(onDoubleTap).toHaveBeenCalledTimes(1);
+});
+
 test('the native view declares the prop and the event that it is given', () => {
   render(<StylusInput isEnabled />);
 

@@ -2,9 +2,8 @@ import {connectHost} from '../../dev/engine/connect_host';
 import EngineClient from '../../src/api/EngineClient';
 import {AppError} from '../../src/utils/errors';
 import {PARSE_TIMEOUT_MS, REQUEST_TIMEOUT_MS} from '../../src/utils/limits';
+import {interceptNextCall, suspendNextCall} from '../support/calls';
 import {createRendererFixture} from '../support/engine';
-
-jest.useFakeTimers();
 
 const getRejectionCode = promise => promise.catch(error => error.code);
 
@@ -27,9 +26,9 @@ test('a document is parsed again after its host was unmounted', async () => {
 });
 
 test('a request that a crash interrupts is sent again', async () => {
-  const {engine, openDocument, blockNextCall} = createRendererFixture();
+  const {engine, openDocument} = createRendererFixture();
   const document = await openDocument();
-  const callStart = blockNextCall('getPageTexts');
+  const callStart = suspendNextCall(engine.methods, 'getPageTexts');
 
   const texts = document.getPageTexts(1, 1);
   await callStart;
@@ -50,9 +49,9 @@ test('a request that always crashes the engine fails after three attempts', asyn
 });
 
 test('a timeout fails its own request and not the one queued behind it', async () => {
-  const {openDocument, blockNextCall} = createRendererFixture();
+  const {engine, openDocument} = createRendererFixture();
   const document = await openDocument();
-  blockNextCall('getOutline');
+  suspendNextCall(engine.methods, 'getOutline');
 
   const errorCode = getRejectionCode(document.getOutline());
   const texts = document.getPageTexts(0, 1);
@@ -63,8 +62,8 @@ test('a timeout fails its own request and not the one queued behind it', async (
 });
 
 test('a parse that exceeds its time limit is refused as too complex', async () => {
-  const {openDocument, blockNextCall} = createRendererFixture();
-  blockNextCall('openDocument');
+  const {engine, openDocument} = createRendererFixture();
+  suspendNextCall(engine.methods, 'openDocument');
 
   const errorCode = getRejectionCode(openDocument());
   await jest.advanceTimersByTimeAsync(PARSE_TIMEOUT_MS);
@@ -73,9 +72,11 @@ test('a parse that exceeds its time limit is refused as too complex', async () =
 });
 
 test('a cancelled open rejects without waiting for the engine', async () => {
-  const {openDocument, blockNextCall} = createRendererFixture();
+  const {engine, openDocument} = createRendererFixture();
   const controller = new AbortController();
-  blockNextCall('openDocument').then(() => controller.abort());
+  suspendNextCall(engine.methods, 'openDocument').then(() =>
+    controller.abort(),
+  );
 
   const opening = openDocument({}, {signal: controller.signal});
 
@@ -83,9 +84,11 @@ test('a cancelled open rejects without waiting for the engine', async () => {
 });
 
 test('the next document opens after an endless parse was cancelled', async () => {
-  const {openDocument, blockNextCall} = createRendererFixture();
+  const {engine, openDocument} = createRendererFixture();
   const controller = new AbortController();
-  blockNextCall('openDocument').then(() => controller.abort());
+  suspendNextCall(engine.methods, 'openDocument').then(() =>
+    controller.abort(),
+  );
   await getRejectionCode(openDocument({}, {signal: controller.signal}));
 
   const opening = openDocument({pages: ['next']});
@@ -97,11 +100,7 @@ test('the next document opens after an endless parse was cancelled', async () =>
 test('a cancelled parse that ends at once is freed without a restart', async () => {
   const {engine, openDocument, getRestartCount} = createRendererFixture();
   const controller = new AbortController();
-  const parseFile = engine.methods.openDocument;
-  engine.methods.openDocument = params => {
-    controller.abort();
-    return parseFile(params);
-  };
+  interceptNextCall(engine.methods, 'openDocument', () => controller.abort());
 
   await getRejectionCode(openDocument({}, {signal: controller.signal}));
   await jest.advanceTimersByTimeAsync(1000);
@@ -131,9 +130,9 @@ test('a refused file does not restart the engine', async () => {
 });
 
 test('closing a document cancels its pending requests', async () => {
-  const {openDocument, blockNextCall} = createRendererFixture();
+  const {engine, openDocument} = createRendererFixture();
   const document = await openDocument();
-  blockNextCall('getOutline').then(() => document.close());
+  suspendNextCall(engine.methods, 'getOutline').then(() => document.close());
 
   expect(await getRejectionCode(document.getOutline())).toBe('CANCELLED');
 });

@@ -1,5 +1,5 @@
 import {when} from 'mobx';
-import {AppError, ErrorCode} from '../../src/utils/errors';
+import {failCalls} from '../support/calls';
 import {
   createPackageFile,
   exportToFiles,
@@ -9,7 +9,6 @@ import {
 import {createStroke} from '../support/strokes';
 import {launchTablet} from '../support/tablet';
 
-const STORAGE_FULL_ERROR = new AppError(ErrorCode.STORAGE_FULL, 'ENOSPC');
 const HOUR_MS = 60 * 60 * 1000;
 
 let tablet;
@@ -23,8 +22,6 @@ beforeEach(async () => {
   fileSystem = tablet.services.fileSystem;
   document = await tablet.importDocument();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 function listStagedCopies() {
   return fileSystem.listFilePaths(tablet.environment.paths.exportDirectory);
@@ -124,9 +121,7 @@ test('a cancelled export delivers nothing, reports nothing and leaves no file', 
 
 test('full storage is reported, and storage stays as it was', async () => {
   const storageBefore = await listStorage(tablet);
-  jest
-    .spyOn(tablet.services.zipArchive, 'createArchive')
-    .mockRejectedValue(STORAGE_FULL_ERROR);
+  failCalls(tablet.services.zipArchive, 'createArchive', 'STORAGE_FULL');
 
   await exportToFiles(tablet, 'exportPackage', document.id);
 
@@ -170,8 +165,7 @@ test('a shared copy stays for the receiving app, also across a restart', async (
 
 test('a shared copy is removed after a day', async () => {
   await shareOriginal();
-  const nextDayMs = Date.now() + 25 * HOUR_MS;
-  jest.spyOn(Date, 'now').mockReturnValue(nextDayMs);
+  jest.setSystemTime(Date.now() + 25 * HOUR_MS);
 
   await tablet.restart();
 

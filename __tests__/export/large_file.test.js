@@ -1,12 +1,10 @@
-import {createHash} from 'node:crypto';
 import sum from 'lodash/sum';
 import {createPackageFile, exportToFiles, importFile} from '../support/library';
+import {hashBytes} from '../support/services';
 import {launchTablet} from '../support/tablet';
 
 const MEGABYTE = 1024 * 1024;
 const PDF_TRAILER = '\nstartxref\n0\n%%EOF\n';
-
-const hashBytes = bytes => createHash('sha256').update(bytes).digest('hex');
 
 function createLargePdfBytes() {
   const bytes = new Uint8Array(200 * MEGABYTE);

@@ -1,5 +1,5 @@
-import {when} from 'mobx';
-import {AppError, ErrorCode} from '../../src/utils/errors';
+import {failCalls} from '../support/calls';
+import {waitForPrompt} from '../support/library';
 import {drawStroke} from '../support/strokes';
 import {launchTablet} from '../support/tablet';
 
@@ -20,7 +20,7 @@ async function launchAnnotatedTablet() {
 
 async function exportPdf({root, documentId}, choice) {
   const exporting = root.pdfExport.requestExport(documentId);
-  await when(() => root.exporter.prompt !== null);
+  await waitForPrompt(root.exporter);
   root.exporter.answerPrompt({destination: 'files', ...choice});
   await exporting;
 }
@@ -51,9 +51,7 @@ test('Cancel stops before the next page', async () => {
 test('full storage is reported and leaves no partial PDF', async () => {
   const tablet = await launchAnnotatedTablet();
   const {fileSystem, paths} = tablet.environment;
-  jest
-    .spyOn(fileSystem, 'appendBase64')
-    .mockRejectedValue(new AppError(ErrorCode.STORAGE_FULL, 'ENOSPC'));
+  failCalls(fileSystem, 'appendBase64', 'STORAGE_FULL');
 
   await exportPdf(tablet);
 

@@ -1,9 +1,10 @@
 import {reaction, when} from 'mobx';
+import {CANCELLATION_GRACE_MS} from '../../src/api/EngineConnection';
+import {suspendNextCall} from '../support/calls';
 import {
   createDocumentFile,
   createTextFile,
   getTitles,
-  suspendNextCall,
   waitForPrompt,
 } from '../support/library';
 import {launchTablet} from '../support/tablet';
@@ -84,16 +85,17 @@ test('a file received before launch opens in the Reader', async () => {
 
 test('an import does not wait for the slow parse of a missing cover', async () => {
   const tablet = await launchTablet();
-  const {coverStorage, engine, tileCache} = tablet.environment;
+  const {coverStorage, engine, fileSystem, paths} = tablet.environment;
   const {originalPath: path, contentHash} = await tablet.importDocument();
-  await tileCache.removeDocument(contentHash);
+  await fileSystem.remove(paths.pageCacheDirectory);
   const parsing = suspendNextCall(engine.methods, 'openDocument');
   const coverUri = coverStorage.getCoverUri({path, contentHash});
   await parsing;
 
-  const document = await tablet.importDocument({name: 'Mail.hwp'});
+  const importing = tablet.importDocument({name: 'Mail.hwp'});
+  await jest.advanceTimersByTimeAsync(CANCELLATION_GRACE_MS);
 
-  expect(document.title).toBe('Mail');
+  expect((await importing).title).toBe('Mail');
   expect(await coverUri).toMatch(/^file:/);
 });
 

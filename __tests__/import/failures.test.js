@@ -1,16 +1,15 @@
-import {AppError, ErrorCode} from '../../src/utils/errors';
+import {CANCELLATION_GRACE_MS} from '../../src/api/EngineConnection';
+import {failCalls, suspendNextCall} from '../support/calls';
 import {
   createDocumentFile,
   createTextFile,
   getTitles,
   importFile,
   listStorage,
-  suspendNextCall,
 } from '../support/library';
 import {launchTablet} from '../support/tablet';
 
 const OVERSIZE_BYTES = 200 * 1024 * 1024 + 1;
-const STORAGE_FULL_ERROR = new AppError(ErrorCode.STORAGE_FULL, 'ENOSPC');
 
 test.each([
   ['plain text', 'plain text'],
@@ -74,9 +73,7 @@ test.each(['createDirectory', 'writeAllBytes', 'moveFile', 'writeText'])(
   async methodName => {
     const tablet = await launchTablet();
     const storageBefore = await listStorage(tablet);
-    jest
-      .spyOn(tablet.services.fileSystem, methodName)
-      .mockRejectedValue(STORAGE_FULL_ERROR);
+    failCalls(tablet.services.fileSystem, methodName, 'STORAGE_FULL');
 
     const {errorCode} = await importFile(
       tablet,
@@ -90,9 +87,7 @@ test.each(['createDirectory', 'writeAllBytes', 'moveFile', 'writeText'])(
 
 test('an import whose last write fails is listed, also after a restart', async () => {
   const tablet = await launchTablet();
-  jest
-    .spyOn(tablet.environment.documentStorage, 'writeRecord')
-    .mockRejectedValue(new AppError(ErrorCode.STORAGE_FULL, 'ENOSPC'));
+  failCalls(tablet.environment.documentStorage, 'writeRecord', 'STORAGE_FULL');
 
   const {id} = await tablet.importDocument();
 
@@ -125,9 +120,7 @@ test('a refused file is released', async () => {
 
 test('a failure of the picker is reported', async () => {
   const {root, services} = await launchTablet();
-  jest
-    .spyOn(services.documentPicker, 'pickFiles')
-    .mockRejectedValue(STORAGE_FULL_ERROR);
+  failCalls(services.documentPicker, 'pickFiles', 'STORAGE_FULL');
 
   await root.importer.pickAndImport();
 
@@ -188,6 +181,7 @@ describe('Cancel during a parse that never ends', () => {
   test('lets the next import succeed', async () => {
     const tablet = await launchTablet();
     await cancelBatch(tablet);
+    await jest.advanceTimersByTimeAsync(CANCELLATION_GRACE_MS);
 
     await tablet.importDocument();
 

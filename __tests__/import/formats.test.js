@@ -1,9 +1,9 @@
-import {createHash} from 'node:crypto';
 import {strToU8, zipSync} from 'fflate';
 import {createFakeDocumentBytes} from '../../dev/engine.fake';
 import {stageSourceFile} from '../../src/api/stage_source_file';
 import {detectFileType} from '../../src/utils/files/file_signature';
 import {createDocumentFile, getTitles, importFile} from '../support/library';
+import {hashBytes} from '../support/services';
 import {launchTablet} from '../support/tablet';
 
 test('an imported file gets a complete record', async () => {
@@ -22,7 +22,7 @@ test('an imported file gets a complete record', async () => {
     originalFileName: 'Plan.hwp',
     fileUri: `documents/${documentId}/original.hwp`,
     fileSizeBytes: bytes.length,
-    contentHash: createHash('sha256').update(bytes).digest('hex'),
+    contentHash: hashBytes(bytes),
     pageCount: 2,
     importedAt: expect.any(String),
     updatedAt: expect.any(String),
@@ -35,13 +35,22 @@ test('an imported file gets a complete record', async () => {
   });
 });
 
-test('an import stores the cover and leaves nothing staged or open', async () => {
+test('an import stores the cover', async () => {
+  const {environment, importDocument} = await launchTablet();
+
+  const document = await importDocument();
+
+  expect(await environment.coverStorage.findCoverUri(document)).toMatch(
+    /^file:/,
+  );
+});
+
+test('an import leaves nothing staged or open', async () => {
   const tablet = await launchTablet();
-  const {coverStorage, fileSystem, paths, engine} = tablet.environment;
+  const {fileSystem, paths, engine} = tablet.environment;
 
-  const document = await tablet.importDocument();
+  await tablet.importDocument();
 
-  expect(await coverStorage.findCoverUri(document)).toMatch(/^file:/);
   expect(await fileSystem.listDirectory(paths.stagingDirectory)).toEqual([]);
   expect(engine.getOpenDocumentCount()).toBe(0);
 });

@@ -1,6 +1,5 @@
+import {failCalls, flushPromises} from '../support/calls';
 import {
-  failWrites,
-  installFakeTimers,
   launchWithDocument,
   runDuringNextCommit,
   startAnnotating,
@@ -10,11 +9,8 @@ import {createStroke} from '../support/strokes';
 async function openSet() {
   const context = await launchWithDocument();
   const annotationSet = await context.annotations.open(context.documentId);
-  installFakeTimers();
   return {...context, annotationSet};
 }
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [999, 0],
@@ -49,13 +45,12 @@ test('leaving the Reader saves the stroke that is still being drawn', async () =
 
 test('going to the background saves at once, even mid-stroke', async () => {
   const {root, stylus, readStoredSet} = await startAnnotating();
-  installFakeTimers();
   stylus.draw([100, 100]);
   stylus.press([200, 200]);
 
   root.setAppActive(false);
   stylus.cancel();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect((await readStoredSet()).strokes).toHaveLength(2);
 });
@@ -104,7 +99,7 @@ test('changes made during a save become the next revision', async () => {
 
 test('a failed save is reported and keeps the strokes in memory', async () => {
   const {annotationSet, fileSystem} = await openSet();
-  failWrites(fileSystem, 'STORAGE_FULL');
+  failCalls(fileSystem, 'writeText', 'STORAGE_FULL');
 
   annotationSet.addStrokes([createStroke()]);
   await jest.advanceTimersByTimeAsync(1000);
@@ -116,7 +111,7 @@ test('a failed save is reported and keeps the strokes in memory', async () => {
 test('a failed save is retried until it succeeds, as one revision', async () => {
   const {annotationSet, fileSystem, readStoredSet} = await openSet();
   const stroke = createStroke();
-  const failure = failWrites(fileSystem, 'STORAGE_FULL');
+  const failure = failCalls(fileSystem, 'writeText', 'STORAGE_FULL');
   annotationSet.addStrokes([stroke]);
   await jest.advanceTimersByTimeAsync(12000);
 
@@ -131,7 +126,7 @@ describe('when the save on closing fails', () => {
   async function closeWithFailure() {
     const context = await openSet();
     const stroke = createStroke();
-    const failure = failWrites(context.fileSystem, 'IO_FAILED');
+    const failure = failCalls(context.fileSystem, 'writeText', 'IO_FAILED');
     const showMessage = jest.spyOn(
       context.tablet.services.toast,
       'showMessage',
@@ -181,7 +176,7 @@ describe('when the save on closing fails', () => {
 
 test('saveAll resolves to false while a save fails', async () => {
   const {annotations, annotationSet, fileSystem} = await openSet();
-  failWrites(fileSystem, 'IO_FAILED');
+  failCalls(fileSystem, 'writeText', 'IO_FAILED');
   annotationSet.addStrokes([createStroke()]);
 
   expect(await annotations.saveAll()).toBe(false);
@@ -189,7 +184,6 @@ test('saveAll resolves to false while a save fails', async () => {
 
 describe('page text hashes', () => {
   async function drawAndWait(context) {
-    installFakeTimers();
     context.stylus.draw([200, 200]);
     await jest.advanceTimersByTimeAsync(1000);
     return context.readStoredSet();

@@ -1,7 +1,7 @@
 import {createFakeTextLayer} from '../../dev/engine/fake_document';
 import {createBand, findSnapRect} from '../../src/utils/ink/highlight_band';
 import {assertAnnotationSet} from '../../src/utils/package/annotation_set';
-import {A4_SIZE, installFakeTimers, startAnnotating} from '../support/ink';
+import {A4_SIZE, startAnnotating} from '../support/ink';
 import {createPoints, createStroke} from '../support/strokes';
 
 // Characters are 0.02 wide and high. Lines start at x = 0.1, y = 0.1 and 0.13.
@@ -22,7 +22,6 @@ function snapToBand(coordinates, textLayer = createFakeTextLayer(PAGE_TEXT)) {
 async function selectHighlighter() {
   const context = await startAnnotating({name: 'Plan.pdf', pages: [PAGE_TEXT]});
   context.ink.tools.selectTool('highlighter');
-  installFakeTimers();
   const positions = WOBBLY_STROKE.map(([x, y]) => context.getPosition(x, y));
   return {...context, drawAlongText: () => context.stylus.draw(...positions)};
 }
@@ -30,8 +29,6 @@ async function selectHighlighter() {
 function waitForPageText() {
   return jest.advanceTimersByTimeAsync(100);
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('a stroke along a line covers whole characters at the line’s height', () => {
   expect(snapToBand(WOBBLY_STROKE)).toMatchObject({

@@ -73,7 +73,7 @@ test('choosing a colour leaves the eraser', async () => {
   expect(ink.tools.selectedTool).toBe('pen');
 });
 
-test('a stylus stroke ends the offer of finger drawing for good', async () => {
+test('a stylus stroke dismisses the finger drawing hint permanently', async () => {
   const {tablet, stylus} = await startAnnotating();
 
   stylus.draw([200, 200]);

@@ -1,9 +1,5 @@
-import {
-  createDocumentFile,
-  getTitles,
-  listStorage,
-  suspendNextCall,
-} from '../support/library';
+import {suspendNextCall} from '../support/calls';
+import {createDocumentFile, getTitles, listStorage} from '../support/library';
 import {drawStroke} from '../support/strokes';
 import {launchTablet} from '../support/tablet';
 

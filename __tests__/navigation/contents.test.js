@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 import {createSection, LARGE, layOutPage} from '../support/outline';
-import {launchTablet} from '../support/tablet';
+import {createPages, openTestReader} from '../support/reader';
 
 const OUTLINE = [
   {title: 'Review', level: 1, pageIndex: 1},
@@ -17,13 +17,10 @@ const TYPED_HEADING_LINES = [
 const getTitles = nodes => nodes.map(({title}) => title);
 
 async function openReader(content) {
-  const tablet = await launchTablet();
-  const {id} = await tablet.importDocument({
-    pages: times(10, String),
+  const {tablet, reader} = await openTestReader({
+    ...createPages(10),
     ...content,
   });
-  await tablet.root.openReader(id);
-  const {reader} = tablet.root;
   return {tablet, reader, contents: reader.contents};
 }
 

@@ -1,13 +1,10 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
-import {StoreContext} from '../../src/components/context/stores';
+import {fireEvent, screen} from '@testing-library/react-native';
 import Page from '../../src/components/reader/page';
+import {renderWithStores, runAndRender} from '../support/components';
 import {openTestReader, scrollTo} from '../support/reader';
+
+const BASE_IMAGE_INDEX = 0;
+const TILE_INDEX = 1;
 
 /** Renders the first page, so narrow that it has a base image and one tile. */
 async function renderFirstPage(prepareReader = () => {}) {
@@ -15,11 +12,7 @@ async function renderFirstPage(prepareReader = () => {}) {
   viewport.resize({width: 300, height: 800});
   const requestImage = jest.spyOn(reader.session, 'requestImage');
   prepareReader({reader, requestImage});
-  render(
-    <StoreContext value={tablet.root}>
-      <Page reader={reader} pageIndex={0} />
-    </StoreContext>,
-  );
+  await renderWithStores(tablet, <Page reader={reader} pageIndex={0} />);
   return {tablet, requestImage};
 }
 
@@ -27,11 +20,8 @@ function getImages() {
   return screen.queryAllByTestId('page-image', {includeHiddenElements: true});
 }
 
-async function waitForImages(imageCount) {
-  await waitFor(() => expect(getImages()).toHaveLength(imageCount), {
-    timeout: 10000,
-  });
-  return getImages();
+function sendImageEvent(imageIndex, eventName) {
+  return runAndRender(() => fireEvent(getImages()[imageIndex], eventName));
 }
 
 function suspendRequests({requestImage}) {
@@ -40,13 +30,12 @@ function suspendRequests({requestImage}) {
 
 test('a page is busy until its tiles have loaded', async () => {
   await renderFirstPage();
-  const [baseImage, tile] = await waitForImages(2);
-  fireEvent(baseImage, 'load');
+  await sendImageEvent(BASE_IMAGE_INDEX, 'load');
   expect(screen.getByTestId('page-0')).toBeBusy();
 
-  fireEvent(tile, 'load');
+  await sendImageEvent(TILE_INDEX, 'load');
 
-  await waitFor(() => expect(screen.getByTestId('page-0')).not.toBeBusy());
+  expect(screen.getByTestId('page-0')).not.toBeBusy();
 });
 
 test('a page that unmounts drops its requests', async () => {
@@ -73,21 +62,19 @@ test('fast scrolling requests the base image and no tile', async () => {
 test('an image whose file was purged before it loaded is rendered again', async () => {
   const {tablet} = await renderFirstPage();
   const {fileSystem, paths, engine} = tablet.environment;
-  const [baseImage] = await waitForImages(2);
   await fileSystem.remove(paths.pageCacheDirectory);
   const renderPage = jest.spyOn(engine.methods, 'renderPage');
 
-  fireEvent(baseImage, 'error');
+  await sendImageEvent(BASE_IMAGE_INDEX, 'error');
 
-  await waitForImages(2);
   expect(renderPage).toHaveBeenCalledTimes(1);
 });
 
 test('an image that fails to load twice offers Retry', async () => {
   await renderFirstPage();
-  fireEvent((await waitForImages(2))[0], 'error');
+  await sendImageEvent(BASE_IMAGE_INDEX, 'error');
 
-  fireEvent((await waitForImages(2))[0], 'error');
+  await sendImageEvent(BASE_IMAGE_INDEX, 'error');
 
   expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
@@ -95,7 +82,7 @@ test('an image that fails to load twice offers Retry', async () => {
 test('a screen reader gets a heading for the page', async () => {
   const {tablet} = await renderFirstPage(suspendRequests);
 
-  await act(async () => tablet.services.screenReader.setEnabled(true));
+  await runAndRender(() => tablet.services.screenReader.setEnabled(true));
 
   expect(screen.getByRole('heading', {name: 'Page 1'})).toBeOnTheScreen();
 });

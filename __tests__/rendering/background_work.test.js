@@ -1,8 +1,6 @@
-import {
-  flushPromises,
-  launchRendering,
-  suspendNextCall,
-} from '../support/rendering';
+import {CANCELLATION_GRACE_MS} from '../../src/api/EngineConnection';
+import {flushPromises, suspendNextCall} from '../support/calls';
+import {launchRendering} from '../support/rendering';
 
 async function createDocuments() {
   const app = await launchRendering();
@@ -35,11 +33,12 @@ describe('a background session', () => {
     const texts = app
       .createSession(source, {isBackground: true})
       .readPageTexts();
-    await parse.started;
+    await parse;
 
     const foregroundSession = app.createSession(readerSource);
 
     await expect(texts).rejects.toMatchObject({code: 'CANCELLED'});
+    await jest.advanceTimersByTimeAsync(CANCELLATION_GRACE_MS);
     expect(await foregroundSession.getPageSizes()).toHaveLength(3);
   });
 
@@ -85,9 +84,10 @@ describe('a cover', () => {
     const {app, source, readerSource} = await createDocuments();
     const parse = suspendNextCall(app.engine.methods, 'openDocument');
     const request = app.coverStorage.getCoverUri(source);
-    await parse.started;
+    await parse;
 
     await app.createSession(readerSource).close();
+    await jest.advanceTimersByTimeAsync(CANCELLATION_GRACE_MS);
 
     expect(await app.readImage(await request)).toMatchObject({pageIndex: 0});
   });

@@ -1,11 +1,8 @@
 import range from 'lodash/range';
 import {DARK_PAGE_COLOR_MATRIX} from '../../src/theme/page_colors';
 import {AppError, ErrorCode} from '../../src/utils/errors';
-import {
-  launchRendering,
-  PAGE_REQUEST,
-  suspendNextCall,
-} from '../support/rendering';
+import {suspendNextCall} from '../support/calls';
+import {launchRendering, PAGE_REQUEST} from '../support/rendering';
 
 const STORAGE_FULL = new AppError(ErrorCode.STORAGE_FULL, 'disk is full');
 const TWENTY_PAGES = range(20).map(String);
@@ -104,10 +101,10 @@ describe('images', () => {
     const parse = suspendNextCall(app.engine.methods, 'getPageSizes');
     const nextSession = app.createSession(source);
     nextSession.preload();
-    await parse.started;
+    const resumeParse = await parse;
 
     await expect(nextSession.requestImage(PAGE_REQUEST)).resolves.toBe(uri);
-    parse.resume();
+    resumeParse();
   });
 
   test('a page renders again after the cache was cleared', async () => {
@@ -124,10 +121,10 @@ describe('images', () => {
     const {app, session} = await openSession();
     const render = suspendNextCall(app.engine.methods, 'renderPage');
     const request = session.requestImage(PAGE_REQUEST);
-    await render.started;
+    const resumeRender = await render;
 
     await app.fileSystem.remove(app.fileSystem.cacheDirectory);
-    render.resume();
+    resumeRender();
 
     expect(await app.readImage(await request)).toMatchObject({pageIndex: 0});
   });
@@ -229,10 +226,10 @@ describe('with a password', () => {
     const {app, session} = await readLockedDocument();
     const render = suspendNextCall(app.pdfRasterizer, 'renderPage');
     const request = session.requestImage({...PAGE_REQUEST, pageIndex: 1});
-    await render.started;
+    const resumeRender = await render;
 
     const closing = session.close();
-    render.resume();
+    resumeRender();
     await Promise.allSettled([request, closing]);
 
     expect(await app.listCacheFiles()).toEqual([]);

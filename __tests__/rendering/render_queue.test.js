@@ -1,5 +1,5 @@
 import RenderQueue, {RenderPriority} from '../../src/api/RenderQueue';
-import {flushPromises} from '../support/rendering';
+import {flushPromises} from '../support/calls';
 
 const {VISIBLE_BASE, VISIBLE_TILE, NEXT_PAGE, THUMBNAIL, TEXT} = RenderPriority;
 const CANCELLED = {code: 'CANCELLED'};

@@ -1,24 +1,14 @@
-import {
-  flushPromises,
-  launchRendering,
-  PAGE_REQUEST,
-} from '../support/rendering';
+import {launchRendering, PAGE_REQUEST} from '../support/rendering';
 
 const LIMITS = {maxImageBytes: 250, maxDataBytes: 250};
 
-beforeEach(() => {
-  let timeMs = 0;
-  jest.spyOn(Date, 'now').mockImplementation(() => ++timeMs);
-});
-
-afterEach(() => jest.restoreAllMocks());
-
-/** Writes 100 bytes, so LIMITS holds two images. */
+/** Writes 100 bytes, so LIMITS holds two images, in a millisecond of its own. */
 async function writeImage({tileCache, fileSystem}, name) {
+  jest.advanceTimersByTime(1);
   await tileCache.images.writeImage(name, path =>
     fileSystem.writeText(path, 'x'.repeat(100)),
   );
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(1);
 }
 
 async function listImageNames(app) {

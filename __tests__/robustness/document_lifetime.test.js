@@ -1,10 +1,6 @@
 import {RenderPriority} from '../../src/api/RenderQueue';
-import {
-  createDocumentFile,
-  importFile,
-  listDocumentData,
-} from '../support/library';
-import {suspendNextCall} from '../support/rendering';
+import {suspendNextCall} from '../support/calls';
+import {importProtectedPdf, listDocumentData} from '../support/library';
 import {createStroke} from '../support/strokes';
 import {readStrokeIds} from '../support/sync';
 import {launchTablet} from '../support/tablet';
@@ -14,10 +10,10 @@ test('a document that is being removed does not open', async () => {
   const {id} = await tablet.importDocument();
   const call = suspendNextCall(tablet.services.fileSystem, 'moveFile');
   const removal = tablet.root.library.removeDocument(id);
-  await call.started;
+  const resumeCall = await call;
 
   await tablet.root.openReader(id);
-  call.resume();
+  resumeCall();
   await removal;
 
   expect(tablet.root.reader).toBeNull();
@@ -40,10 +36,10 @@ test('a cover that was rendering during a delete is not kept', async () => {
   await fileSystem.remove(paths.pageCacheDirectory);
   const call = suspendNextCall(tablet.services.engine.methods, 'getPageSizes');
   const rendering = coverStorage.getCoverUri({path, contentHash});
-  await call.started;
+  const resumeCall = await call;
 
   await tablet.root.library.deleteDocument(id);
-  call.resume();
+  resumeCall();
   await Promise.allSettled([rendering]);
 
   expect(await listDocumentData(tablet)).toEqual([]);
@@ -55,10 +51,10 @@ test('text that was being cached during a delete is not kept', async () => {
   await tablet.root.openReader(id);
   const call = suspendNextCall(tablet.services.fileSystem, 'writeText');
   const reading = tablet.root.reader.session.readPageTexts();
-  await call.started;
+  const resumeCall = await call;
 
   await tablet.root.library.deleteDocument(id);
-  call.resume();
+  resumeCall();
   await Promise.allSettled([reading]);
 
   expect(await listDocumentData(tablet)).toEqual([]);
@@ -108,11 +104,7 @@ test('a Reader that reopens during the save of the last one keeps the strokes of
 test('reading, searching and annotating a protected PDF stores only its original and ink', async () => {
   const tablet = await launchTablet();
   const {root} = tablet;
-  const file = createDocumentFile(tablet, 'Pay.pdf', {
-    format: 'pdf',
-    password: 'secret',
-  });
-  const {documentId} = await importFile(tablet, file, ['secret']);
+  const documentId = await importProtectedPdf(tablet);
   await root.openReader(documentId, {password: 'secret', query: 'Pay'});
   const {session, annotationSet} = root.reader;
 

@@ -1,12 +1,9 @@
 import times from 'lodash/times';
 import {when} from 'mobx';
-import {suspendNextCall} from '../support/library';
+import {flushPromises, suspendNextCall} from '../support/calls';
 import {openTestReader} from '../support/reader';
-import {installFakeClock} from '../support/text';
 
 const BUDGET_PAGES = ['Intro', 'The budget', 'Staff', 'Hours', 'BUDGET notes'];
-
-installFakeClock();
 
 async function openSearch(pages = BUDGET_PAGES) {
   const {reader} = await openTestReader({pages});
@@ -16,7 +13,7 @@ async function openSearch(pages = BUDGET_PAGES) {
 
 async function typeQuery(search, query) {
   search.setQuery(query);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 }
 
 function getMatchedPageIndexes(search) {

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import difference from 'lodash/difference';
 import {ConflictChoice} from '../../src/utils/sync/conflict_resolution';
 import {INVALID_PACKAGE_TIMEOUT_MS} from '../../src/utils/sync/timing';
@@ -10,18 +9,6 @@ export const TABLET_COUNT = 3;
 
 // A history that needs more rounds than this counts as not converging.
 const MAX_ROUND_COUNT = 12;
-
-/** Removes randomness and real I/O, so that a seed replays the same history. */
-function createDeterministicServices(driveFileSystem, createUuid) {
-  const services = createTestServices({driveFileSystem});
-  const {device, fileSystem} = services;
-  device.createUuid = createUuid;
-  fileSystem.hashFile = async path =>
-    createHash('sha256')
-      .update(await fileSystem.readAllBytes(path))
-      .digest('hex');
-  return services;
-}
 
 /** Three tablets on one drive, and what their users have drawn and discarded. */
 export default class SyncSimulation {
@@ -41,10 +28,9 @@ export default class SyncSimulation {
   async start() {
     const driveFileSystem = createMemoryFileSystem();
     while (this.tablets.length < TABLET_COUNT) {
-      const services = createDeterministicServices(
-        driveFileSystem,
-        this.createUuid,
-      );
+      const services = createTestServices({driveFileSystem});
+      // Without random ids, a seed replays the same history.
+      services.device.createUuid = this.createUuid;
       this.#installFaults(services);
       const tablet = await launchKillableTablet(services);
       await tablet.root.settings.update({syncEnabled: true});

@@ -34,22 +34,12 @@ export function createRendererFixture() {
     return openBytes(format, bytes, options);
   }
 
-  /** The next call of `method` never returns. Resolves when that call starts. */
-  function blockNextCall(method) {
-    return new Promise(resolve => {
-      jest.spyOn(engine.methods, method).mockImplementationOnce(() => {
-        resolve();
-        return new Promise(() => {});
-      });
-    });
-  }
-
   return {
     engine,
     fileSystem,
     openBytes,
     openDocument,
-    blockNextCall,
+
     unmountHost: () => engineClient.getConnection().setHost(null),
     getRestartCount: () => engineClient.getConnection().key,
   };

@@ -1,4 +1,3 @@
-import {AppError} from '../../src/utils/errors';
 import {launchTablet} from './tablet';
 
 export const A4_SIZE = {width: 595, height: 842};
@@ -77,13 +76,6 @@ export async function startAnnotating(content) {
   };
 }
 
-/** Makes every text write fail until the returned spy is restored. */
-export function failWrites(fileSystem, errorCode) {
-  return jest
-    .spyOn(fileSystem, 'writeText')
-    .mockRejectedValue(new AppError(errorCode, 'writeText failed'));
-}
-
 /** Calls `callback` in the middle of the next commit, before its rename. */
 export function runDuringNextCommit(fileSystem, callback) {
   const {moveFile} = fileSystem;
@@ -95,9 +87,4 @@ export function runDuringNextCommit(fileSystem, callback) {
     }
     return moveFile(sourcePath, targetPath);
   });
-}
-
-/** A MobX-State-Tree flow settles in a microtask, so those stay real. */
-export function installFakeTimers() {
-  jest.useFakeTimers({doNotFake: ['queueMicrotask']});
 }

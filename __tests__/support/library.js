@@ -30,6 +30,16 @@ export async function importFile({root}, sourceFile, answers = []) {
   return (await results)[0];
 }
 
+/** Imports "Payslip", whose password is "secret". Resolves to its id. */
+export async function importProtectedPdf(tablet, content) {
+  const file = createDocumentFile(tablet, 'Payslip.pdf', {
+    format: 'pdf',
+    password: 'secret',
+    ...content,
+  });
+  return (await importFile(tablet, file, ['secret'])).documentId;
+}
+
 /** Every file path and stored key, to compare before and after a failure. */
 export async function listStorage({services: {fileSystem, keyValueStore}}) {
   return [
@@ -43,16 +53,6 @@ export async function listStorage({services: {fileSystem, keyValueStore}}) {
 export async function listDocumentData(tablet) {
   const names = await listStorage(tablet);
   return names.filter(name => !/(\.id|access-times\.json)$/.test(name));
-}
-
-/** Makes the next call of a method hang, and resolves once it is made. */
-export function suspendNextCall(object, methodName) {
-  return new Promise(resolve => {
-    jest.spyOn(object, methodName).mockImplementationOnce(() => {
-      resolve();
-      return new Promise(() => {});
-    });
-  });
 }
 
 /** Runs an export action, and returns the file that Files received. */

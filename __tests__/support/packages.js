@@ -1,7 +1,7 @@
-import {createHash} from 'node:crypto';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {createFakeDocumentBytes} from '../../dev/engine.fake';
 import {importFile} from './library';
+import {hashBytes} from './services';
 import {createStroke} from './strokes';
 
 const DOCUMENT_ID = '00000000-0000-4000-8000-000000000000';
@@ -28,7 +28,7 @@ export function createPackageEntries({manifest, annotations, stroke} = {}) {
       title: '보고서',
       format: 'hwp',
       originalFileName: 'report.hwp',
-      contentHash: createHash('sha256').update(ORIGINAL_BYTES).digest('hex'),
+      contentHash: hashBytes(ORIGINAL_BYTES),
       exportedAt: '2026-03-02T09:00:00.000Z',
       ...manifest,
     }),

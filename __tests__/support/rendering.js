@@ -67,23 +67,3 @@ export async function launchRendering({
       JSON.parse(await fileSystem.readText(uri.replace('file://', ''))),
   };
 }
-
-/** Suspends the next call of a method until `resume()`. `started` reports it. */
-export function suspendNextCall(object, methodName) {
-  const method = object[methodName];
-  const call = {};
-  const resumed = new Promise(resolve => (call.resume = resolve));
-  call.started = new Promise(resolve => {
-    jest.spyOn(object, methodName).mockImplementationOnce(async (...args) => {
-      resolve();
-      await resumed;
-      return method(...args);
-    });
-  });
-  return call;
-}
-
-/** Resolves after every promise callback that is already due has run. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}

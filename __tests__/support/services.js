@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 import {View} from 'react-native';
 import {createFakeCloudDrive} from '../../dev/cloudDrive.fake';
 import {createFakeEngine} from '../../dev/engine.fake';
@@ -9,8 +9,16 @@ import {createFakeScreenReader} from '../../dev/screenReader.fake';
 import {createMemoryFileStore} from '../../dev/storage/memory_file_store';
 import {createFakeZipArchive} from '../../dev/zipArchive.fake';
 
+export function hashBytes(bytes) {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
 export function createMemoryFileSystem() {
-  return createFakeFileSystem(createMemoryFileStore());
+  const fileSystem = createFakeFileSystem(createMemoryFileStore());
+  const {readAllBytes} = fileSystem;
+  // Web Crypto answers from another thread, so the order of events would vary.
+  fileSystem.hashFile = async path => hashBytes(await readAllBytes(path));
+  return fileSystem;
 }
 
 function createMemoryKeyValueStore() {

@@ -102,16 +102,6 @@ export async function listDriveNames(drive) {
   return (await drive.listFiles()).map(file => file.name).sort();
 }
 
-/** Runs `task` at the start of the tablet's next call of a cloudDrive method. */
-export function interceptDriveCall({services: {cloudDrive}}, methodName, task) {
-  const method = cloudDrive[methodName];
-  cloudDrive[methodName] = async (...parameters) => {
-    cloudDrive[methodName] = method;
-    await task(...parameters);
-    return method(...parameters);
-  };
-}
-
 /** Fires the timers that are due, and waits for the sync that they start. */
 export function advanceClock(tablet, durationMs) {
   jest.advanceTimersByTime(durationMs);

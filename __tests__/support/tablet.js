@@ -11,7 +11,10 @@ function stopRoot(root) {
   root.stop();
 }
 
-afterEach(() => runningRoots.forEach(stopRoot));
+afterEach(() => {
+  runningRoots.forEach(stopRoot);
+  jest.clearAllTimers();
+});
 
 /** Starts the real stores, without screens, on in-memory services. */
 export async function launchTablet(services = createTestServices()) {

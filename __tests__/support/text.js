@@ -55,11 +55,3 @@ export function rotateTextLayer({text, boxes}, turnCount) {
 export function convertRectToBox({x, y, w, h}) {
   return [x, y, w, h].map(value => Math.round(value * PAGE_UNITS));
 }
-
-/** Fakes the clock from launch on. Flows settle in microtasks, which stay real. */
-export function installFakeClock() {
-  beforeEach(() => {
-    jest.useFakeTimers({doNotFake: ['queueMicrotask']});
-  });
-  afterEach(() => jest.useRealTimers());
-}

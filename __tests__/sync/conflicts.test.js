@@ -1,10 +1,9 @@
-import {AppError, ErrorCode} from '../../src/utils/errors';
 import {ConflictChoice} from '../../src/utils/sync/conflict_resolution';
+import {failCalls} from '../support/calls';
 import {getTitles} from '../support/library';
 import {
   drawStrokes,
   getSyncState,
-  installFakeClock,
   launchConflictingPair,
   launchTabletPair,
   readLibraryStrokeIds,
@@ -13,8 +12,6 @@ import {
   syncTablets,
   waitForConflictPrompt,
 } from '../support/sync';
-
-installFakeClock();
 
 test('the same change on both tablets is no conflict', async () => {
   const {first, second, id} = await launchTabletPair();
@@ -85,9 +82,7 @@ test('"Keep both" numbers the title of the copy', async () => {
 
 test('a choice that cannot be stored keeps the prompt open with the error', async () => {
   const {second, id} = await launchConflictingPair();
-  jest
-    .spyOn(second.services.fileSystem, 'copyFile')
-    .mockRejectedValue(new AppError(ErrorCode.STORAGE_FULL, 'No space'));
+  failCalls(second.services.fileSystem, 'copyFile', 'STORAGE_FULL');
 
   await resolvePrompt(second, ConflictChoice.KEEP_BOTH);
 

@@ -1,10 +1,9 @@
-import {getTitles, createDocumentFile, importFile} from '../support/library';
+import {interceptNextCall} from '../support/calls';
+import {getTitles, importProtectedPdf} from '../support/library';
 import {replaceManifestFields} from '../support/packages';
 import {
   drawStrokes,
   getSyncState,
-  installFakeClock,
-  interceptDriveCall,
   launchTabletPair,
   listDriveNames,
   readLibraryStrokeIds,
@@ -13,8 +12,6 @@ import {
   syncTablets,
   waitForSync,
 } from '../support/sync';
-
-installFakeClock();
 
 async function deleteWithSyncOff({root}, documentId) {
   await root.settings.update({syncEnabled: false});
@@ -43,9 +40,7 @@ test('a new title reaches the other tablet', async () => {
 
 test('a password-protected PDF is received without its password', async () => {
   const {first, second} = await launchTabletPair();
-  const content = {format: 'pdf', pages: ['1', '2'], password: 'secret'};
-  const file = createDocumentFile(first, 'Locked.pdf', content);
-  const {documentId} = await importFile(first, file, ['secret']);
+  const documentId = await importProtectedPdf(first, {pages: ['1', '2']});
 
   await syncTablets(first, second);
 
@@ -90,7 +85,7 @@ test('a document deleted on another tablet stays until its Reader closes', async
 test('a package is not applied to a document that is being deleted', async () => {
   const {first, second, id} = await launchTabletPair();
   await drawStrokes(first, id, ['a']);
-  interceptDriveCall(second, 'download', () =>
+  interceptNextCall(second.services.cloudDrive, 'download', () =>
     second.root.sync.recordDeletion(id),
   );
 
@@ -117,7 +112,7 @@ test('a delete does not follow a change of account in the middle of a run', asyn
   const {cloudDrive} = first.services;
   await drive.writeFile(name, await drive.readFile(name));
   await first.root.library.deleteDocument(id);
-  interceptDriveCall(first, 'download', () =>
+  interceptNextCall(first.services.cloudDrive, 'download', () =>
     cloudDrive.setConditions({accountName: 'work'}),
   );
 
@@ -126,7 +121,7 @@ test('a delete does not follow a change of account in the middle of a run', asyn
   expect(await listDriveNames(cloudDrive.getStorage())).toEqual([]);
 });
 
-test('a package that the user saved in the sync directory is left alone', async () => {
+test('a package that the user saved in the sync directory is not removed', async () => {
   const {first, drive, name} = await launchTabletPair();
   await drive.writeFile('Report.hopa', await drive.readFile(name));
 

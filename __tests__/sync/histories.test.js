@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import SyncSimulation, {TABLET_COUNT} from '../support/SyncSimulation';
-import {installFakeClock, listDriveNames} from '../support/sync';
+import {listDriveNames} from '../support/sync';
 import {runCommand} from '../support/sync_commands';
 
 const HISTORY_COUNT = Number(process.env.GALPI_SYNC_HISTORY_COUNT ?? 40);
@@ -59,8 +59,6 @@ async function checkHistory(commands) {
     library.map(({id}) => `${id}.hopa`),
   );
 }
-
-installFakeClock();
 
 test(
   'three tablets converge and lose no stroke in any history',

@@ -1,7 +1,6 @@
 import {createPackageFile, getTitles, importFile} from '../support/library';
 import {
   drawStrokes,
-  installFakeClock,
   launchTabletPair,
   listDriveNames,
   readLibraryStrokeIds,
@@ -9,8 +8,6 @@ import {
   setOnline,
   syncTablets,
 } from '../support/sync';
-
-installFakeClock();
 
 test('scenario 11: a document deleted on one tablet is not uploaded again by the other', async () => {
   const {first, second, id, drive} = await launchTabletPair();

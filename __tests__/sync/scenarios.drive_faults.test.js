@@ -5,7 +5,6 @@ import {replaceEntries, replaceManifestFields} from '../support/packages';
 import {
   drawStrokes,
   getSyncState,
-  installFakeClock,
   launchTabletPair,
   listDriveNames,
   readLibraryStrokeIds,
@@ -14,8 +13,6 @@ import {
   setDriveConditions,
   syncTablets,
 } from '../support/sync';
-
-installFakeClock();
 
 describe.each([
   ['is truncated', bytes => bytes.slice(0, -40)],

@@ -1,12 +1,13 @@
+import isEqual from 'lodash/isEqual';
+import uniqWith from 'lodash/uniqWith';
 import {ConflictChoice} from '../../src/utils/sync/conflict_resolution';
+import {interceptNextCall, suspendNextCall} from '../support/calls';
 import {launchKillableTablet} from '../support/killable_tablet';
-import {getTitles, suspendNextCall} from '../support/library';
+import {getTitles} from '../support/library';
 import {createStroke} from '../support/strokes';
 import {
   drawStrokes,
   getSyncState,
-  installFakeClock,
-  interceptDriveCall,
   launchConflictingPair,
   launchTabletPair,
   readLibraryStrokeIds,
@@ -18,8 +19,6 @@ import {
 
 // Scenario 7 runs once for each I/O call of a sync.
 const EVERY_STEP_TIMEOUT_MS = 180000;
-
-installFakeClock();
 
 test('scenario 1: offline edits with unequal save counts conflict on one tablet', async () => {
   const {first, second, id} = await launchTabletPair();
@@ -52,7 +51,9 @@ test('scenario 3: a synced tablet detects that its upload was overwritten', asyn
   const {first, second, id} = await launchTabletPair();
   await drawStrokes(first, id, ['a']);
   await drawStrokes(second, id, ['b']);
-  interceptDriveCall(second, 'upload', () => syncTablets(first));
+  interceptNextCall(second.services.cloudDrive, 'upload', () =>
+    syncTablets(first),
+  );
   await syncTablets(second);
   expect(getSyncState(first, id)).toBe('synced');
 
@@ -76,7 +77,9 @@ test('scenario 4: an older package on the drive is uploaded again', async () => 
 test('scenario 5: a stroke drawn during an upload leaves the document pending', async () => {
   const {first, id} = await launchTabletPair();
   await drawStrokes(first, id, ['a1']);
-  interceptDriveCall(first, 'upload', () => drawStrokes(first, id, ['a2']));
+  interceptNextCall(first.services.cloudDrive, 'upload', () =>
+    drawStrokes(first, id, ['a2']),
+  );
 
   await syncTablets(first);
 
@@ -87,7 +90,7 @@ test('scenario 6: a stroke that is unsaved when a download arrives is compared',
   const {first, second, id} = await launchTabletPair();
   const annotationSet = await second.root.annotations.open(id);
   await drawStrokes(first, id, ['a']);
-  interceptDriveCall(second, 'download', () =>
+  interceptNextCall(second.services.cloudDrive, 'download', () =>
     annotationSet.addStrokes([createStroke({id: 'b'})]),
   );
 
@@ -127,20 +130,34 @@ async function syncWithKill(callCount) {
   return {...result, first};
 }
 
+/** Kills a sync at each of its calls in turn. Returns the distinct end states. */
+async function killSyncAtEachCall() {
+  const endStates = [];
+  for (let callCount = 0, isDone = false; !isDone; callCount += 1) {
+    const {first, tablet, wasInterrupted} = await syncWithKill(callCount);
+    await syncTablets(tablet, first);
+    endStates.push({
+      strokeIds: await readLibraryStrokeIds(tablet),
+      otherTabletStrokeIds: await readLibraryStrokeIds(first),
+      titles: getTitles(tablet).sort(),
+      status: tablet.root.sync.status,
+    });
+    isDone = !wasInterrupted;
+  }
+  return uniqWith(endStates, isEqual);
+}
+
 test(
   'scenario 7: a sync that is killed at any step finishes after the launch',
   async () => {
-    for (let callCount = 0, isDone = false; !isDone; callCount += 1) {
-      const {first, tablet, wasInterrupted} = await syncWithKill(callCount);
-
-      await syncTablets(tablet, first);
-
-      expect(await readLibraryStrokeIds(first)).toEqual([[], ['a'], ['b']]);
-      expect(await readLibraryStrokeIds(tablet)).toEqual([[], ['a'], ['b']]);
-      expect(getTitles(tablet).sort()).toEqual(['Form', 'Minutes', 'Review']);
-      expect(tablet.root.sync.status).toBe('synced');
-      isDone = !wasInterrupted;
-    }
+    expect(await killSyncAtEachCall()).toEqual([
+      {
+        strokeIds: [[], ['a'], ['b']],
+        otherTabletStrokeIds: [[], ['a'], ['b']],
+        titles: ['Form', 'Minutes', 'Review'],
+        status: 'synced',
+      },
+    ]);
   },
   EVERY_STEP_TIMEOUT_MS,
 );

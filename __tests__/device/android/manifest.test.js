@@ -48,3 +48,12 @@ test('the release keeps only the network state permission of the linked librarie
     difference(getPermissionNames(elements), getPermissionNames(removals)),
   ).toEqual(['android.permission.ACCESS_NETWORK_STATE']);
 });
+
+test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])(
+  'the app receives the intent action %s',
+  action => {
+    expect(
+      readProjectFile('android/app/src/main/AndroidManifest.xml'),
+    ).toContain(`"android.intent.action.${action}"`);
+  },
+);

@@ -33,3 +33,16 @@ test('Info.plist has the purpose string that linking Photos requires', () => {
     '<key>NSPhotoLibraryUsageDescription</key>',
   );
 });
+
+test('other apps can open the four document types in this one', () => {
+  const contentTypes = readProjectFile('ios/Galpi/Info.plist').match(
+    /(?<=LSItemContentTypes<\/key>\s*<array>\s*<string>)[^<]+/g,
+  );
+
+  expect(contentTypes).toEqual([
+    'com.hancom.hwp',
+    'com.hancom.hwpx',
+    'com.adobe.pdf',
+    'app.galpi.hopa',
+  ]);
+});
