@@ -1,18 +1,14 @@
+import {createValueSource} from './create_value_source';
+
 /** The `networkMonitor` service. `setConnected(false)` is airplane mode. */
 export function createFakeNetworkMonitor() {
-  const listeners = new Set();
+  const {getValue, setValue, subscribe} = createValueSource(true);
+
   return {
-    isConnected: true,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(this.isConnected);
-      return () => listeners.delete(listener);
-    },
-
-    setConnected(isConnected) {
-      this.isConnected = isConnected;
-      listeners.forEach(listener => listener(isConnected));
+    subscribe,
+    setConnected: setValue,
+    get isConnected() {
+      return getValue();
     },
   };
 }

@@ -1,17 +1,7 @@
+import {createValueSource} from './create_value_source';
+
 /** The `screenReader` service. `setEnabled(true)` is VoiceOver or TalkBack. */
 export function createFakeScreenReader() {
-  const listeners = new Set();
-  let isEnabled = false;
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(isEnabled);
-      return () => listeners.delete(listener);
-    },
-
-    setEnabled(value) {
-      isEnabled = value;
-      listeners.forEach(listener => listener(value));
-    },
-  };
+  const {setValue, subscribe} = createValueSource(false);
+  return {subscribe, setEnabled: setValue};
 }

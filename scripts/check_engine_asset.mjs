@@ -1,6 +1,5 @@
 // Runs the engine.zip that ships in the app from file://, in both browser engines.
 import assert from 'node:assert/strict';
-import {execSync} from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -89,5 +88,4 @@ async function checkEngineAsset() {
 }
 
 process.chdir(PROJECT_DIRECTORY);
-execSync('npm run --silent generate:engine', {stdio: 'inherit'});
 await checkEngineAsset();

@@ -22,8 +22,8 @@ connection.setHost({
     eventTarget.dispatchEvent(new MessageEvent('message', {data})),
 });
 
-/** Returns the share of dark pixels in `box`, which is in 1/10000 of the image. */
-async function measureDarkShare(jpegBase64, box) {
+/** Returns the ratio of dark pixels in `box`, which is in 1/10000 of the image. */
+async function measureDarkRatio(jpegBase64, box) {
   const image = new Image();
   image.src = `data:image/jpeg;base64,${jpegBase64}`;
   await image.decode();
@@ -59,14 +59,14 @@ export async function inspectDocument({path, query}) {
     mimeType: 'image/jpeg',
   });
   const boxOffset = text.indexOf(query) * 4;
-  const darkShare = await measureDarkShare(
+  const darkRatio = await measureDarkRatio(
     jpegBase64,
     boxes.slice(boxOffset, boxOffset + 4),
   );
   return {
     pageCount,
     pageIndex,
-    isMatchDrawn: darkShare > 0.05 && darkShare < 0.7,
+    isMatchDrawn: darkRatio > 0.05 && darkRatio < 0.7,
   };
 }
 
