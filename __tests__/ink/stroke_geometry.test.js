@@ -5,7 +5,7 @@ import {findTouchedStrokes} from '../../src/utils/ink/eraser';
 import {StrokeBuilder} from '../../src/utils/ink/stroke_builder';
 import {getStrokeOutline} from '../../src/utils/ink/stroke_outline';
 import {assignStrokesToTiles} from '../../src/utils/ink/stroke_tiles';
-import {containsPoint} from '../../src/utils/layout/frames';
+import {containsPoint} from '../../src/utils/geometry/frames';
 import {createPoints, createStroke} from '../support/strokes';
 
 // One unit of a test's coordinates is one page point and one on-screen point.

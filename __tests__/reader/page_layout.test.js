@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {intersectFrames} from '../../src/utils/layout/frames';
+import {intersectFrames} from '../../src/utils/geometry/frames';
 import {
   createPageLayout,
   findPageIndexes,

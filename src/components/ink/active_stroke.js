@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
+import {expandFrame, snapFrame} from '../../utils/geometry/frames';
 import {CONTOUR_WIDTH, getContourColor} from '../../utils/ink/contour';
 import {getStrokeFrame} from '../../utils/ink/stroke_bounds';
-import {expandFrame, snapFrame} from '../../utils/layout/frames';
 import {useTheme} from '../context/theme';
 import PageOrigin from './page_origin';
 import StrokeCanvas from './stroke_canvas';

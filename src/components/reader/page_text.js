@@ -2,8 +2,8 @@ import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getRectFrame} from '../../utils/geometry/page_coordinates';
 import {getTextLines} from '../../utils/text/geometry';
-import {getRectFrame} from '../../utils/text/page_frames';
 import {useEnvironment} from '../context/stores';
 import {useTextLayer} from '../search/use_text_layer';
 

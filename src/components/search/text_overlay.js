@@ -4,9 +4,11 @@ import {
   expandFrame,
   intersectFrames,
   snapFrame,
-} from '../../utils/layout/frames';
-import {getBoundingRect} from '../../utils/text/geometry';
-import {getRectFrame} from '../../utils/text/page_frames';
+} from '../../utils/geometry/frames';
+import {
+  getBoundingRect,
+  getRectFrame,
+} from '../../utils/geometry/page_coordinates';
 import {useTheme} from '../context/theme';
 
 // On-screen points around the characters. It is also the corner radius.

@@ -1,7 +1,9 @@
 import {observer} from 'mobx-react';
-import {intersectFrames} from '../../utils/layout/frames';
-import {getBoundingRect} from '../../utils/text/geometry';
-import {getRectFrame} from '../../utils/text/page_frames';
+import {intersectFrames, translateFrame} from '../../utils/geometry/frames';
+import {
+  getBoundingRect,
+  getRectFrame,
+} from '../../utils/geometry/page_coordinates';
 import {getHandles} from '../../utils/text/selection_layout';
 import {useBackAction} from '../common/use_back_action';
 import SelectionHandle from './selection_handle';
@@ -19,13 +21,12 @@ export default observer(function SelectionControls({reader}) {
   }
 
   const pageFrame = viewport.getPageFrame(selection.pageIndex);
-  const moveToViewport = frame => ({
-    ...frame,
-    x: pageFrame.x + frame.x,
-    y: pageFrame.y + frame.y,
-  });
+
   const bounds = getBoundingRect(selection.lines.map(({rect}) => rect));
-  const selectionFrame = moveToViewport(getRectFrame(bounds, pageFrame));
+  const selectionFrame = translateFrame(
+    getRectFrame(bounds, pageFrame),
+    pageFrame,
+  );
   const isInView = intersectFrames(selectionFrame, viewport.frame) !== null;
 
   return (
@@ -35,7 +36,7 @@ export default observer(function SelectionControls({reader}) {
           key={edge}
           selection={selection}
           edge={edge}
-          {...moveToViewport(knob)}
+          {...translateFrame(knob, pageFrame)}
         />
       ))}
       {isInView && !selection.isDragging && (

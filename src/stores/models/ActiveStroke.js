@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce';
 import {getRoot, types} from 'mobx-state-tree';
-import {getDistance} from '../../utils/ink/segments';
+import {getDistance} from '../../utils/geometry/segments';
 import {StrokeBuilder} from '../../utils/ink/stroke_builder';
 import {reusePartPaths} from '../../utils/ink/stroke_path';
 

@@ -1,6 +1,6 @@
 import {getRoot, types} from 'mobx-state-tree';
+import {normalizeToPage} from '../../utils/geometry/page_coordinates';
 import {findTouchedStrokes} from '../../utils/ink/eraser';
-import {normalizeToPage} from '../../utils/ink/stroke_point';
 import {ERASER_RADIUS} from '../../utils/ink/tools';
 
 /** One eraser swipe. It has the same contact actions as ActiveStroke. */

@@ -1,6 +1,6 @@
 import {getRoot, types} from 'mobx-state-tree';
+import {intersectFrames} from '../../utils/geometry/frames';
 import {getStrokeFrame, getStrokeRect} from '../../utils/ink/stroke_bounds';
-import {intersectFrames} from '../../utils/layout/frames';
 
 const MAX_ACTION_COUNT = 100;
 

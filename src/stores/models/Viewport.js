@@ -1,4 +1,6 @@
 import debounce from 'lodash/debounce';
+import {translateFrame} from '../../utils/geometry/frames';
+import {getRectFrame} from '../../utils/geometry/page_coordinates';
 import {
   clampCamera,
   createAnchoredCamera,
@@ -150,13 +152,11 @@ export default ViewportGeometry.named('Viewport')
         if (!self.hasLayout) {
           return;
         }
-        const {x, y, width, height} = self.getPageFrame(pageIndex);
-        const rectFrame = {
-          x: x + rect.x * width,
-          y: y + rect.y * height,
-          width: rect.w * width,
-          height: rect.h * height,
-        };
+        const pageFrame = self.getPageFrame(pageIndex);
+        const rectFrame = translateFrame(
+          getRectFrame(rect, pageFrame),
+          pageFrame,
+        );
         const distance = getRevealDistance(rectFrame, self.frame);
         requestOffset(self.offsetX + distance.x, self.offsetY + distance.y);
       },

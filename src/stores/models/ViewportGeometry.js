@@ -1,13 +1,14 @@
 import clamp from 'lodash/clamp';
 import {compareShallow, computed} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
-import {getMaxOffsetY} from '../../utils/layout/camera';
 import {
   containsPoint,
   expandFrame,
   intersectFrames,
   snapFrame,
-} from '../../utils/layout/frames';
+} from '../../utils/geometry/frames';
+import {normalizeToPage} from '../../utils/geometry/page_coordinates';
+import {getMaxOffsetY} from '../../utils/layout/camera';
 import {
   createPageLayout,
   findPageIndexes,
@@ -106,11 +107,7 @@ export default types
         return null;
       }
       const frame = self.getPageFrame(pageIndex);
-      return {
-        pageIndex,
-        x: (x - frame.x) / frame.width,
-        y: (y - frame.y) / frame.height,
-      };
+      return {pageIndex, ...normalizeToPage({x, y}, frame)};
     },
   }))
   .views(self => {

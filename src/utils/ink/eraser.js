@@ -1,4 +1,5 @@
-import {getDistanceBetweenSegments, scalePoint} from './segments';
+import {scalePoint} from '../geometry/page_coordinates';
+import {getDistanceBetweenSegments} from '../geometry/segments';
 import {getPointBounds} from './stroke_bounds';
 import {getStrokeRadius} from './tools';
 

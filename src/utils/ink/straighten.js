@@ -1,4 +1,5 @@
-import {getDistance, getDistanceToSegment, scalePoint} from './segments';
+import {scalePoint} from '../geometry/page_coordinates';
+import {getDistance, getDistanceToSegment} from '../geometry/segments';
 
 /** In on-screen points. A pause after a shorter stroke is part of handwriting. */
 const MIN_LINE_LENGTH = 40;

@@ -1,11 +1,8 @@
 import meanBy from 'lodash/meanBy';
-import {containsPoint} from '../layout/frames';
+import {containsPoint} from '../geometry/frames';
+import {normalizeToPage} from '../geometry/page_coordinates';
 import {alignToAxis, isRoughlyStraight} from './straighten';
-import {
-  createStrokePoint,
-  interpolatePoints,
-  normalizeToPage,
-} from './stroke_point';
+import {createStrokePoint, interpolatePoints} from './stroke_point';
 
 /** In on-screen points. A smaller movement is sensor noise. */
 const MIN_STEP = 1.5;

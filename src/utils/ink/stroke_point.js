@@ -29,11 +29,3 @@ export function interpolatePoints(start, end, ratio) {
     t: end.t,
   });
 }
-
-/** Normalizes viewport coordinates to a page. Off the page they leave 0..1. */
-export function normalizeToPage({x, y}, pageFrame) {
-  return {
-    x: (x - pageFrame.x) / pageFrame.width,
-    y: (y - pageFrame.y) / pageFrame.height,
-  };
-}

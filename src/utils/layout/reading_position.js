@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
+import {intersectFrames} from '../geometry/frames';
 import {CONTROL_INSET} from './camera';
-import {intersectFrames} from './frames';
 
 /** A revealed frame lands this far down the viewport, above a keyboard. */
 const REVEAL_HEIGHT_FRACTION = 1 / 3;

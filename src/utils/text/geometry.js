@@ -1,3 +1,4 @@
+import {getBoundingRect} from '../geometry/page_coordinates';
 import {memoizeWeakly} from '../memoize_weakly';
 import {Direction, getUprightEdges, isVertical} from './direction';
 
@@ -37,17 +38,6 @@ export function getGlyphs(textLayer, start, end) {
     }
   }
   return glyphs;
-}
-
-export function getBoundingRect(rects) {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const {x, y, w, h} of rects) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x + w);
-    bottom = Math.max(bottom, y + h);
-  }
-  return {x: left, y: top, w: right - left, h: bottom - top};
 }
 
 function continuesLine(previousRect, rect, direction) {

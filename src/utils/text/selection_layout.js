@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
+import {getRectFrame} from '../geometry/page_coordinates';
 import {DIRECTION_VECTORS} from './direction';
-import {getRectFrame} from './page_frames';
 
 export const KNOB_RADIUS = 6;
 

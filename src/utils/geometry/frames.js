@@ -9,6 +9,11 @@ export function intersectFrames(first, second) {
   return width > 0 && height > 0 ? {x, y, width, height} : null;
 }
 
+/** Also moves a point. */
+export function translateFrame(frame, offset) {
+  return {...frame, x: frame.x + offset.x, y: frame.y + offset.y};
+}
+
 export function expandFrame(frame, marginX, marginY) {
   return {
     x: frame.x - marginX,

@@ -1,8 +1,3 @@
-/** Converts a point that is normalized to the page to the units of `size`. */
-export function scalePoint({x, y}, size) {
-  return {x: x * size.width, y: y * size.height};
-}
-
 export function getDistance(first, second) {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
