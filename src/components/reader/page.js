@@ -20,6 +20,7 @@ export default observer(function Page({reader, pageIndex}) {
   const {x, y, width, height} = viewport.getContentFrame(pageIndex);
   const {images, handlers, isBlank, isSharp, errorCode, clearError} =
     usePageImages(reader, pageIndex);
+  const frameStyle = {left: x, top: y, width, height};
   const pageProps = {reader, pageIndex};
 
   // Other pages, and the parse after a reopen, wait until a page is shown.
@@ -35,32 +36,35 @@ export default observer(function Page({reader, pageIndex}) {
   }, [isSharp, session, viewport]);
 
   return (
-    <View
-      testID={`page-${pageIndex}`}
-      aria-busy={!isSharp}
-      style={[styles.page, {left: x, top: y, width, height}]}>
-      {isBlank && !errorCode && <PagePlaceholder {...pageProps} />}
-      {images.map(({image, priority}) => (
-        <PageImage
-          key={image.key}
-          session={session}
-          image={image}
-          priority={priority}
-          pageWidth={width}
-          {...handlers}
-        />
-      ))}
-      <PageTint />
-      <PageText {...pageProps} />
-      <PageLayers {...pageProps} pageWidth={width} pageHeight={height} />
-      {errorCode && (
-        <PageFailure
-          {...pageProps}
-          errorCode={errorCode}
-          onRetry={clearError}
-        />
-      )}
-    </View>
+    <>
+      <View style={[styles.shadow, frameStyle]} />
+      <View
+        testID={`page-${pageIndex}`}
+        aria-busy={!isSharp}
+        style={[styles.page, frameStyle]}>
+        {isBlank && !errorCode && <PagePlaceholder {...pageProps} />}
+        {images.map(({image, priority}) => (
+          <PageImage
+            key={image.key}
+            session={session}
+            image={image}
+            priority={priority}
+            pageWidth={width}
+            {...handlers}
+          />
+        ))}
+        <PageTint />
+        <PageText {...pageProps} />
+        <PageLayers {...pageProps} pageWidth={width} pageHeight={height} />
+        {errorCode && (
+          <PageFailure
+            {...pageProps}
+            errorCode={errorCode}
+            onRetry={clearError}
+          />
+        )}
+      </View>
+    </>
   );
 });
 
@@ -71,6 +75,7 @@ const useStyles = createThemedStyles(theme => ({
     // A sepia page is white under its tint, like its images.
     backgroundColor: (theme.isDark ? theme : THEMES.light).colors
       .pageBackground,
-    boxShadow: SHADOW.page,
   },
+  // Android clips the shadow of a view that has a blended child.
+  shadow: {position: 'absolute', boxShadow: SHADOW.page},
 }));

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {scheduleOnUI} from 'react-native-worklets';
@@ -41,6 +41,8 @@ export default observer(function PageScroller({reader}) {
             onScrollBeginDrag={Keyboard.dismiss}
             scrollEnabled={!isLocked}
             scrollsToTop={false}
+            // Android's stretch effect would distort a pinch on the first page.
+            overScrollMode="never"
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled">
             <GestureDetector gesture={gestures.content} touchAction="pan-y">
@@ -63,5 +65,6 @@ export default observer(function PageScroller({reader}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  content: {overflow: 'hidden'},
+  // On iOS the content can bounce during a pinch, and would clip the pages.
+  content: {overflow: Platform.OS === 'ios' ? 'visible' : 'hidden'},
 });

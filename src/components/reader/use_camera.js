@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {
   useAnimatedReaction,
   useAnimatedRef,
@@ -33,6 +33,10 @@ export function useCamera(viewport) {
   useLayoutEffect(() => {
     scheduleOnUI(camera.applyRequest, cameraRequest, viewportBounds);
   }, [camera, cameraRequest, viewportBounds]);
+
+  // Android remounts the Reader with a new activity, which then applies the last
+  // request. Scrolling makes none, so the position is requested on unmount.
+  useEffect(() => () => viewport.showPosition(viewport.position), [viewport]);
 
   useAnimatedReaction(
     () => ({width: contentWidth.get(), x: offsetX.get(), y: offsetY.get()}),

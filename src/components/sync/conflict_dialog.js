@@ -6,7 +6,7 @@ import {findConflictFocuses} from '../../utils/sync/conflict_preview';
 import {ConflictChoice} from '../../utils/sync/conflict_resolution';
 import Button from '../common/button';
 import Dialog from '../common/dialog';
-import Text from '../common/text';
+import ErrorText from '../common/error_text';
 import {useStores} from '../context/stores';
 import ConflictVersion from './conflict_version';
 import {usePreviewSource} from './use_preview_source';
@@ -93,13 +93,10 @@ export default observer(function ConflictDialog() {
           accessibilityHint={t('sync.conflict.keepBothHint')}
         />
         {errorCode && (
-          <Text
-            role="alert"
-            variant="caption"
-            color="danger"
-            style={styles.error}>
-            {`${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.hint`)}`}
-          </Text>
+          <ErrorText
+            message={`${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.hint`)}`}
+            style={styles.error}
+          />
         )}
         <Button
           title={t('sync.conflict.postpone')}

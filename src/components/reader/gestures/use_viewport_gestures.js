@@ -38,7 +38,8 @@ export function useViewportGestures({
     const canNavigate = !isLocked && !isFingerDrawing;
     const canDraw = !isLocked && isFingerDrawing;
 
-    const scrollView = Gesture.Native();
+    // By default Android cancels a swipe that ends over the top bar.
+    const scrollView = Gesture.Native().shouldCancelWhenOutside(false);
     const drawing = createFingerDrawing(
       camera,
       reader.ink.handleInput,
