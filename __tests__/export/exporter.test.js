@@ -37,7 +37,6 @@ function exportPdf(writeFile, choice = {destination: 'files'}) {
   const result = exporter.runExport({
     documentId: document.id,
     extension: 'pdf',
-    mimeType: 'application/pdf',
     pageChoice: {annotatedPageCount: 1},
     writeFile,
   });

@@ -106,8 +106,7 @@ export default types
        *   options.writeFile `onProgress` takes a number from 0 to 1.
        */
       runExport: flow(function* (options) {
-        const {documentId, extension, mimeType, pageChoice, writeFile} =
-          options;
+        const {documentId, extension, pageChoice, writeFile} = options;
         if (self.prompt || self.task) {
           return false;
         }
@@ -122,7 +121,7 @@ export default types
         return yield exportFile({
           document,
           fileName,
-          mimeType,
+          mimeType: MIME_TYPES[extension],
           destination,
           writeFile: request => writeFile({...request, isAnnotatedOnly}),
         });
@@ -159,7 +158,6 @@ export default types
       return self.runExport({
         documentId,
         extension: format,
-        mimeType: MIME_TYPES[format],
         writeFile: ({outputPath}) =>
           getEnv(self).fileSystem.copyFile(originalPath, outputPath),
       });
@@ -181,7 +179,6 @@ export default types
       return self.runExport({
         documentId,
         extension: 'hopa',
-        mimeType: MIME_TYPES.hopa,
         writeFile,
       });
     },

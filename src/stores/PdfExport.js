@@ -2,7 +2,6 @@ import uniq from 'lodash/uniq';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {writeAnnotatedPdf} from '../api/write_annotated_pdf';
 import {ErrorCode, getErrorCode} from '../utils/errors';
-import {MIME_TYPES} from '../utils/files/mime_types';
 
 function countAnnotatedPages(strokes, pageCount) {
   return uniq(strokes.map(({pageIndex}) => pageIndex)).filter(
@@ -42,7 +41,6 @@ export default types
         yield exporter.runExport({
           documentId: document.id,
           extension: 'pdf',
-          mimeType: MIME_TYPES.pdf,
           pageChoice: {
             annotatedPageCount: countAnnotatedPages(
               strokes,
