@@ -22,7 +22,7 @@ async function runExportAttempt(
     openDocument.sendRequest(method, {...params, exportId}, {signal});
 
   try {
-    await sendRequest('openExport', {pageIndexes});
+    await sendRequest('openExport', {pageIndexes, password: options.password});
     for (const [doneCount, pageIndex] of pageIndexes.entries()) {
       onProgress((PAGE_PROGRESS_SHARE * doneCount) / pageIndexes.length);
       await sendRequest('addExportPage', {
