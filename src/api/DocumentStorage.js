@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import {getOriginalPath} from '../utils/files/formats';
 import {parseDocumentRecord} from '../utils/library/document_record';
 import {withStagingDirectory} from './staging_directory';
 
@@ -54,7 +55,7 @@ export default class DocumentStorage {
     await withStagingDirectory(this.environment, async stagedDirectory => {
       await fileSystem.moveFile(
         originalPath,
-        `${stagedDirectory}/original.${record.format}`,
+        getOriginalPath(stagedDirectory, record.format),
       );
       await fileSystem.writeText(
         `${stagedDirectory}/${RECORD_FILE_NAME}`,

@@ -2,6 +2,7 @@ import {
   createExportFileName,
   getTitleFromFileName,
 } from '../utils/files/file_names';
+import {getOriginalPath} from '../utils/files/formats';
 import {
   assertAnnotationSet,
   parseAnnotationSet,
@@ -73,7 +74,7 @@ export default class PackageArchive {
     );
 
     const originalFile = await extractPart(ORIGINAL, originalEntry);
-    const originalPath = `${outputDirectory}/original.${manifest.format}`;
+    const originalPath = getOriginalPath(outputDirectory, manifest.format);
     await this.fileSystem.moveFile(originalFile.path, originalPath);
     await this.assertContentHash(originalPath, manifest.contentHash);
     return {

@@ -2,6 +2,11 @@ import sumBy from 'lodash/sumBy';
 import {rejectOnAbort} from '../utils/engine/timing';
 import {AppError, ErrorCode} from '../utils/errors';
 import {detectFileType, HEADER_SIZE_BYTES} from '../utils/files/file_signature';
+import {
+  DocumentFormat,
+  getOriginalPath,
+  PACKAGE_EXTENSION,
+} from '../utils/files/formats';
 import {MAX_FILE_SIZE_BYTES} from '../utils/limits';
 import {isPackageListing, PackagePart} from '../utils/package/entries';
 
@@ -35,7 +40,9 @@ async function detectFormat({fileSystem, zipArchive}, path) {
   if (fileType !== 'zip') {
     return fileType;
   }
-  return isPackageListing(await zipArchive.listEntries(path)) ? 'hopa' : 'hwpx';
+  return isPackageListing(await zipArchive.listEntries(path))
+    ? PACKAGE_EXTENSION
+    : DocumentFormat.HWPX;
 }
 
 async function stagePackage({fileSystem, packageArchive}, path, directory) {
@@ -76,14 +83,14 @@ export async function stageSourceFile(
   // A cloud provider downloads the file during the copy, which can stall.
   await rejectOnAbort(sourceFile.copyTo(path), signal);
   const format = await detectFormat(environment, path);
-  if (format === 'hopa') {
+  if (format === PACKAGE_EXTENSION) {
     return stagePackage(environment, path, directory);
   }
 
   // Some providers report no size, or a wrong one.
   const {sizeBytes} = await fileSystem.getFileInfo(path);
   assertFileSize(sizeBytes, MAX_FILE_SIZE_BYTES);
-  const originalPath = `${directory}/original.${format}`;
+  const originalPath = getOriginalPath(directory, format);
   await fileSystem.moveFile(path, originalPath);
   return {
     originalPath,

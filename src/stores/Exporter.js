@@ -7,7 +7,7 @@ import {
 import i18n from '../locales';
 import {getErrorCode, isCancellation, throwIfAborted} from '../utils/errors';
 import {createExportFileName} from '../utils/files/file_names';
-import {MIME_TYPES} from '../utils/files/mime_types';
+import {MIME_TYPES, PACKAGE_EXTENSION} from '../utils/files/formats';
 import {ExportDestination} from './enums/export';
 
 /** Writes a staged copy, and hands it to the share sheet or to Files. */
@@ -178,7 +178,7 @@ export default types
       }
       return self.runExport({
         documentId,
-        extension: 'hopa',
+        extension: PACKAGE_EXTENSION,
         writeFile,
       });
     },

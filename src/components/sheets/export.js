@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {ScrollView, useSheetRef} from 'react-native-actions-sheet';
 import {ExportDestination} from '../../stores/enums/export';
+import {PACKAGE_EXTENSION} from '../../utils/files/formats';
 import Button from '../common/button';
 import Sheet from '../common/sheet';
 import Text from '../common/text';
@@ -14,7 +15,7 @@ function getHintKey({extension, pageChoice}) {
   if (pageChoice) {
     return 'pdf';
   }
-  return extension === 'hopa' ? 'package' : 'original';
+  return extension === PACKAGE_EXTENSION ? 'package' : 'original';
 }
 
 /** `payload` is the Exporter's prompt. The sheet's result is the answer. */

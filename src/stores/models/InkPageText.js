@@ -1,6 +1,7 @@
 import {SHA256} from 'crypto-es';
 import {reaction} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {DocumentFormat} from '../../utils/files/formats';
 import {createBand, findSnapRect} from '../../utils/ink/highlight_band';
 import {Tool} from '../../utils/ink/tools';
 
@@ -55,7 +56,7 @@ export default types.model('InkPageText', {}).actions(self => {
   return {
     /** A PDF's layout is fixed, so only the Korean formats get hashes. */
     start() {
-      if (getRoot(self).document.format !== 'pdf') {
+      if (getRoot(self).document.format !== DocumentFormat.PDF) {
         disposeHashReaction = reaction(getUnhashedPageIndexes, hashPages, {
           fireImmediately: true,
         });

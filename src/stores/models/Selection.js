@@ -1,5 +1,6 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import i18n from '../../locales';
+import {DocumentFormat} from '../../utils/files/formats';
 import {MAX_QUERY_LENGTH} from '../../utils/search/pattern';
 import {getRangeLines, getTextLines} from '../../utils/text/geometry';
 import {findCaretOffset, findGlyph} from '../../utils/text/hit_test';
@@ -59,7 +60,7 @@ export default types
       self.textLayer = textLayer;
       // Only the text of a PDF has a break where a line merely wraps.
       self.lineBreaks =
-        document.format === 'pdf' ? findLineBreaks(textLayer) : [];
+        document.format === DocumentFormat.PDF ? findLineBreaks(textLayer) : [];
       self.range = getWordRange(textLayer.text, glyph.offset, self.lineBreaks);
     }
 

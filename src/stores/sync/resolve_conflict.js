@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {getEnv} from 'mobx-state-tree';
 import {withStagingDirectory} from '../../api/staging_directory';
+import {getOriginalPath} from '../../utils/files/formats';
 import {planResolution} from '../../utils/sync/conflict_resolution';
 import {SyncState} from '../enums/sync';
 import {addLocalCopy, getOriginalFields} from './local_copy';
@@ -13,7 +14,7 @@ async function addConflictCopy(root, sourceDocument, version) {
   }
   const environment = getEnv(root);
   await withStagingDirectory(environment, async directory => {
-    const originalPath = `${directory}/original.${sourceDocument.format}`;
+    const originalPath = getOriginalPath(directory, sourceDocument.format);
     await environment.fileSystem.copyFile(
       sourceDocument.originalPath,
       originalPath,

@@ -1,8 +1,8 @@
 /** PDF readers accept the signature anywhere in the first 1,024 bytes. */
 export const HEADER_SIZE_BYTES = 1024;
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
-const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
+export const ZIP_SIGNATURE = 'PK\x03\x04';
+export const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
 const PDF_SIGNATURE = '%PDF-';
 
 /**

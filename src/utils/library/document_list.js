@@ -1,9 +1,10 @@
 import once from 'lodash/once';
+import {DOCUMENT_FORMATS, DocumentFormat} from '../files/formats';
 
 const FILTER_FORMATS = {
-  all: ['hwp', 'hwpx', 'pdf'],
-  korean: ['hwp', 'hwpx'],
-  pdf: ['pdf'],
+  all: DOCUMENT_FORMATS,
+  korean: [DocumentFormat.HWP, DocumentFormat.HWPX],
+  pdf: [DocumentFormat.PDF],
 };
 
 // One shared instance: `localeCompare` builds a collator for each call on Android.

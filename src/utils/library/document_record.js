@@ -1,4 +1,5 @@
-const FORMATS = ['hwp', 'hwpx', 'pdf'];
+import {DOCUMENT_FORMATS, getOriginalPath} from '../files/formats';
+
 const TEXT_FIELDS = ['id', 'title', 'fileUri', 'contentHash', 'importedAt'];
 
 const DEFAULT_FIELDS = {
@@ -28,7 +29,7 @@ export function createDocumentRecord({
     title,
     format,
     originalFileName,
-    fileUri: `documents/${id}/original.${format}`,
+    fileUri: getOriginalPath(`documents/${id}`, format),
     fileSizeBytes,
     contentHash,
     pageCount,
@@ -45,7 +46,7 @@ function isDateTime(value) {
 function isValidRecord(record) {
   return (
     TEXT_FIELDS.every(field => typeof record[field] === 'string') &&
-    FORMATS.includes(record.format) &&
+    DOCUMENT_FORMATS.includes(record.format) &&
     Number.isInteger(record.pageCount) &&
     Number.isInteger(record.lastPageIndex) &&
     isDateTime(record.lastOpenedAt ?? record.importedAt)

@@ -1,5 +1,6 @@
 import pickBy from 'lodash/pickBy';
 import {AppError, ErrorCode} from '../errors';
+import {DOCUMENT_FORMATS} from '../files/formats';
 import {MAX_PAGE_COUNT} from '../limits';
 import {PackagePart} from './entries';
 import {
@@ -17,7 +18,7 @@ const MANIFEST_RULES = {
   formatVersion: value => value === FORMAT_VERSION,
   documentId: isNonEmptyString,
   title: isString,
-  format: value => ['hwp', 'hwpx', 'pdf'].includes(value),
+  format: value => DOCUMENT_FORMATS.includes(value),
   originalFileName: isString,
   contentHash: value => isString(value) && /^[0-9a-f]{64}$/i.test(value),
   exportedAt: isDateTime,

@@ -1,3 +1,5 @@
+import {DocumentFormat} from '../files/formats';
+
 const MAX_PREFETCH_PDF_SIZE_BYTES = 16 * 1024 * 1024;
 
 /**
@@ -5,5 +7,7 @@ const MAX_PREFETCH_PDF_SIZE_BYTES = 16 * 1024 * 1024;
  * a second time. For a large one, that waits until the user searches.
  */
 export function isExtractionDeferred({format, fileSizeBytes}) {
-  return format === 'pdf' && fileSizeBytes > MAX_PREFETCH_PDF_SIZE_BYTES;
+  return (
+    format === DocumentFormat.PDF && fileSizeBytes > MAX_PREFETCH_PDF_SIZE_BYTES
+  );
 }

@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
+import {PACKAGE_EXTENSION} from '../files/formats';
 
 /** Each value is the extension of that kind of file. */
 export const DriveFileKind = Object.freeze({
-  PACKAGE: 'hopa',
+  PACKAGE: PACKAGE_EXTENSION,
   TOMBSTONE: 'deleted',
 });
 
