@@ -9,7 +9,7 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120000,
-  expect: {timeout: 30000},
+  expect: {timeout: 30000, toPass: {timeout: 30000}},
   use: {
     launchOptions: getLaunchOptions(),
     locale: 'en-US',

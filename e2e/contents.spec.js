@@ -13,6 +13,7 @@ test('acceptance 5: a level-2 contents entry shows its page', async ({app}) => {
   await getContentsEntry(app, '나. 디지털 서비스 강화', 6).click();
 
   await app.waitForSharpPage(5);
+  await expect(app.getPage(5)).toBeInViewport();
   await expect(getPageIndicator(app)).toHaveText('6 / 10');
   await expect(getContentsTree(app)).toBeHidden();
 });
@@ -38,6 +39,15 @@ test('collapsing a contents entry hides its children', async ({app}) => {
 
   await expect(getContentsEntry(app, '가. 주요 성과', 2)).toBeHidden();
   await expect(getContentsEntry(app, '가. 정책 환경', 4)).toBeVisible();
+});
+
+test('the outline of a PDF is its contents', async ({app}) => {
+  await app.openSample('review');
+  await openContents(app);
+
+  await getContentsEntry(app, 'Finance', 5).click();
+
+  await expect(getPageIndicator(app)).toHaveText('5 / 6');
 });
 
 test('typed headings are the contents of a document without an outline', async ({

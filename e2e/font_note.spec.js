@@ -1,20 +1,30 @@
 import {expect, test} from './support/fixtures';
-import {findColorBounds} from './support/ink';
+import {createPdfFile} from './support/pdf_files';
+import {countWindowPixels, isDark} from './support/pixels';
 import {goToPage} from './support/reader';
+import {getCharacterBox} from './support/text';
 
-const BLACK_RGB = [0, 0, 0];
+async function countGlyphPixels(app, pageIndex, text) {
+  const box = await getCharacterBox(app, pageIndex, text);
+  return countWindowPixels(app, box, isDark);
+}
 
-test('acceptance 12: a missing font shows the note, and its text is drawn', async ({
+test('acceptance 12: a missing font shows the note, and its Hangul and Hanja are drawn', async ({
   app,
   page,
 }) => {
   await app.openSample('report');
 
-  await goToPage(app, 3);
+  await goToPage(app, 4);
 
   await expect(page.getByText('Some fonts were substituted')).toBeVisible();
-  const textBounds = await findColorBounds(app, 2, BLACK_RGB);
-  expect(textBounds.right - textBounds.left).toBeGreaterThan(0.7);
+  // Blank glyphs, or boxes for missing ones, would all have the same pixel count.
+  expect(await countGlyphPixels(app, 3, '를 가려')).toBeGreaterThan(
+    1.25 * (await countGlyphPixels(app, 3, '가려')),
+  );
+  expect(await countGlyphPixels(app, 3, '解')).toBeGreaterThan(
+    1.25 * (await countGlyphPixels(app, 3, '力')),
+  );
 });
 
 test('the font list names the requested and the used fonts', async ({
@@ -27,6 +37,22 @@ test('the font list names the requested and the used fonts', async ({
 
   await expect(
     page.getByRole('listitem', {name: /^함초롬바탕, shown as \S/}),
+  ).toBeVisible();
+});
+
+test('a font that a PDF does not embed is in the font list', async ({
+  app,
+  page,
+}) => {
+  const file = await createPdfFile('Memo.pdf', [{text: 'Budget'}]);
+  // A name of the same length keeps the PDF's offsets valid.
+  file.buffer.write('RiverSans', file.buffer.indexOf('Helvetica'));
+  await app.openFile(file);
+
+  await app.getButton('navigation.fonts.details').click();
+
+  await expect(
+    page.getByRole('listitem', {name: /^RiverSans, shown as \S/}),
   ).toBeVisible();
 });
 

@@ -1,7 +1,8 @@
 import {buffer} from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
-import {getColor, openInRenderer, renderPixels} from './support/engine';
+import {openInRenderer, renderPixels} from './support/engine';
 import {expect, test} from './support/fixtures';
+import {getColor} from './support/pixels';
 import {createFile} from './support/samples';
 
 const RECT = [100, 100, 200, 50];

@@ -1,12 +1,12 @@
 import {expect, test} from './support/fixtures';
 import {getPageIndicator, setZoom} from './support/reader';
 import {locateText} from './support/text';
+import {tapPoint} from './support/touch';
 
 async function tapFinanceLink(app) {
   await app.openSample('review');
   await setZoom(app, 0.5);
-  const {x, y} = await locateText(app, 0, 'Finance');
-  await app.page.touchscreen.tap(x, y);
+  await tapPoint(app.page, await locateText(app, 0, 'Finance'));
 }
 
 test('pdf links: a tap on a link jumps to its page', async ({app}) => {

@@ -1,6 +1,7 @@
-import {PNG} from 'pngjs';
 import {expect, test} from './support/fixtures';
+import {submitPassword} from './support/library';
 import {createPdfFile} from './support/pdf_files';
+import {readWindowColor} from './support/pixels';
 import {
   clearPageCache,
   createNumberedPdf,
@@ -17,16 +18,6 @@ import {
 } from './support/reader';
 
 const VIEWPORT_TOP = {x: 400, y: 56};
-
-async function readPixel(page, {x, y}) {
-  const image = await page.screenshot({clip: {x, y, width: 1, height: 1}});
-  return [...PNG.sync.read(image).data.subarray(0, 3)];
-}
-
-async function submitPassword(app, password) {
-  await app.page.getByLabel('Password', {exact: true}).fill(password);
-  await app.getButton('common.open').click();
-}
 
 test('portrait and landscape pages each fit the width', async ({app}) => {
   const pages = [{size: [842, 400]}, {size: [595, 842]}];
@@ -58,7 +49,7 @@ test('a document reopens at its last page after the app is killed', async ({
   await goToPage(app, 12);
   await app.launch();
 
-  await app.getDocumentCard('Manual').click();
+  await app.openDocument('Manual');
 
   await expect(getPageIndicator(app)).toHaveText('12 / 48');
   await expect(app.getPage(11)).toBeInViewport();
@@ -131,16 +122,13 @@ for (const [themeName, expectedColor] of [
   ['sepia', [248, 240, 220]],
   ['dark', [32, 35, 40]],
 ]) {
-  test(`the ${themeName} theme recolours the open page`, async ({
-    app,
-    page,
-  }) => {
+  test(`the ${themeName} theme recolours the open page`, async ({app}) => {
     await app.openFile(await createNumberedPdf(2));
 
     await selectTheme(app, themeName);
 
     await expect
-      .poll(() => readPixel(page, {x: 100, y: 600}))
+      .poll(() => readWindowColor(app, {x: 100, y: 600}))
       .toEqual(expectedColor.map(channel => expect.closeTo(channel, -0.7)));
   });
 }
@@ -168,12 +156,12 @@ test('a page that fails does not affect the next one', async ({app}) => {
   await expect(app.getText('reader.pageFailed.title')).toBeHidden();
 });
 
-test('Retry renders a page that failed', async ({app, page}) => {
-  await failPageRendering(app, 7);
+test('Retry renders a page that failed', async ({app}) => {
+  const restoreRendering = await failPageRendering(app, 7);
   await app.openFile(await createNumberedPdf(10));
   await submitPageNumber(app, '8');
   await expect(app.getButton('common.retry')).toBeVisible();
-  await page.evaluate(() => delete window.failingPageIndex);
+  await restoreRendering();
 
   await app.getButton('common.retry').click();
 
@@ -193,7 +181,7 @@ test('pages render again after the cache is cleared', async ({app}) => {
 test('a protected PDF opens after a wrong password', async ({app}) => {
   await app.pickFiles([await createNumberedPdf(2, {userPassword: 'secret'})]);
   await submitPassword(app, 'secret');
-  await app.getDocumentCard('Manual').click();
+  await app.openDocument('Manual');
   await submitPassword(app, 'guess');
   await expect(app.getText('common.password.incorrect')).toBeVisible();
 
@@ -205,10 +193,10 @@ test('a protected PDF opens after a wrong password', async ({app}) => {
 test('unreadable annotations are reported instead of the pages', async ({
   app,
 }) => {
-  const card = await app.importFile(await createNumberedPdf(2));
+  await app.importFile(await createNumberedPdf(2));
   await damageDocumentFiles(app, /annotations/);
 
-  await card.click();
+  await app.openDocument('Manual');
 
   await expect(
     app.getText('errors.ANNOTATIONS_UNREADABLE.title'),

@@ -1,16 +1,22 @@
 import {expect, test} from './support/fixtures';
-import {readPageStrokes} from './support/ink';
+import {
+  expectPageStrokes,
+  readPageStrokes,
+  startAnnotating,
+} from './support/ink';
 import {
   createNumberedPdf,
   getZoom,
   goToPage,
   locateOnPage,
+  matchPagePoint,
   pinch,
   scrollWithWheel,
   setZoom,
   swipe,
 } from './support/reader';
-import {pressFingers} from './support/touch';
+import {waitForPaint} from './support/timing';
+import {dragFingers, pressFingers, tapPoint} from './support/touch';
 
 const PAGE_INDEX = 29;
 const CENTER = {x: 700, y: 400};
@@ -25,11 +31,6 @@ function getPageBox(app) {
 
 async function getPageTop(app) {
   return (await getPageBox(app)).y;
-}
-
-async function doubleTap(page, {x, y}) {
-  await page.touchscreen.tap(x, y);
-  await page.touchscreen.tap(x, y);
 }
 
 test.beforeEach(async ({app}) => {
@@ -49,10 +50,9 @@ test('a pinch keeps the same point between the fingers', async ({app}) => {
   await pinch(app, {center: CENTER, scale: 3});
 
   expect(await getZoom(app)).toBeGreaterThan(1.5);
-  expect(await locateOnPage(app, PAGE_INDEX, CENTER)).toEqual({
-    x: expect.closeTo(expected.x),
-    y: expect.closeTo(expected.y),
-  });
+  expect(await locateOnPage(app, PAGE_INDEX, CENTER)).toEqual(
+    matchPagePoint(expected),
+  );
 });
 
 test('the page stays still in every frame after a pinch ends', async ({
@@ -64,6 +64,7 @@ test('the page stays still in every frame after a pinch ends', async ({
     {x: 400, y: 600},
     {x: 720, y: 600},
   ]);
+  await waitForPaint(page);
   const pageTops = await app.getPage(PAGE_INDEX).evaluateHandle(element => {
     const tops = [];
     function recordFrame() {
@@ -99,13 +100,12 @@ test('a pinch stops at 50%, with the page centred', async ({app}) => {
 test('a double tap zooms in around the tapped point', async ({app, page}) => {
   const expected = await locateOnPage(app, PAGE_INDEX, CENTER);
 
-  await doubleTap(page, CENTER);
+  await tapPoint(page, CENTER, {tapCount: 2});
 
   await expect.poll(() => getZoom(app)).toBe(2);
-  expect(await locateOnPage(app, PAGE_INDEX, CENTER)).toEqual({
-    x: expect.closeTo(expected.x),
-    y: expect.closeTo(expected.y),
-  });
+  await expect
+    .poll(() => locateOnPage(app, PAGE_INDEX, CENTER))
+    .toEqual(matchPagePoint(expected));
 });
 
 test('a double tap returns a zoomed page to fit to width', async ({
@@ -114,7 +114,7 @@ test('a double tap returns a zoomed page to fit to width', async ({
 }) => {
   await setZoom(app, 3);
 
-  await doubleTap(page, CENTER);
+  await tapPoint(page, CENTER, {tapCount: 2});
 
   await expect.poll(() => getZoom(app)).toBe(1);
 });
@@ -130,7 +130,7 @@ test('a zoomed page pans sideways up to its edge', async ({app}) => {
 test.describe('with finger drawing', () => {
   test.beforeEach(async ({app}) => {
     await app.updateSettings({fingerDrawing: true});
-    await app.getButton('reader.annotate').click();
+    await startAnnotating(app);
   });
 
   test('one finger draws where it touches, and does not scroll', async ({
@@ -140,22 +140,17 @@ test.describe('with finger drawing', () => {
 
     await swipe(app, CENTER, {x: 700, y: 200});
 
+    await expectPageStrokes(app, PAGE_INDEX).toHaveLength(1);
     const [stroke] = await readPageStrokes(app, PAGE_INDEX);
-    expect(stroke.points[0]).toMatchObject({
-      x: expect.closeTo(expected.x),
-      y: expect.closeTo(expected.y),
-    });
+    expect(stroke.points[0]).toMatchObject(matchPagePoint(expected));
     expect(await getPageTop(app)).toBe(72);
   });
 
   test('two fingers scroll without zooming', async ({app, page}) => {
-    const fingers = await pressFingers(page, TWO_FINGERS);
-
-    await fingers.moveTo([
+    await dragFingers(page, TWO_FINGERS, [
       {x: 500, y: 300},
       {x: 624, y: 300},
     ]);
-    await fingers.lift();
 
     await expect.poll(() => getPageTop(app)).toBeLessThan(-150);
     expect(await getZoom(app)).toBe(1);

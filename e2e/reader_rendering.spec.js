@@ -8,6 +8,12 @@ import {
 } from './support/reader';
 import {scrollThroughPages} from './support/scrolling';
 
+function countLoadedImages(pageLocator) {
+  return pageLocator
+    .locator('img')
+    .evaluateAll(images => images.filter(image => image.complete).length);
+}
+
 /** Starts recording how many images a page has, after every change to it. */
 function recordImageCounts(pageLocator) {
   return pageLocator.evaluateHandle(element => {
@@ -46,6 +52,9 @@ for (const [change, applyChange] of [
     app,
   }) => {
     await app.openFile(await createNumberedPdf(2));
+    await expect
+      .poll(() => countLoadedImages(app.getPage(0)))
+      .toBeGreaterThanOrEqual(3);
     const imageCounts = await recordImageCounts(app.getPage(0));
 
     await applyChange(app);

@@ -1,19 +1,23 @@
-import {PNG} from 'pngjs';
-import {getColor} from './support/engine';
 import {expect, test} from './support/fixtures';
 import {drawStroke, getStrokePaths, openPdfForAnnotation} from './support/ink';
+import {readWindowColor} from './support/pixels';
 import {getSampleTitle} from './support/samples';
 import {failRendering, openAbout, openLicenses} from './support/settings';
 
 const SEPIA_CHROME_RGB = [247, 240, 223];
 const SEPIA_PAGE_RGB = [248, 240, 220];
+const BAR_POINT = {x: 300, y: 4};
+const PAGE_MARGIN_POINT = {x: 60, y: 300};
 
-async function readWindowColor(app, x, y) {
-  return getColor(PNG.sync.read(await app.page.screenshot()), x, y);
+async function expectSepiaReader(app) {
+  await app.waitForSharpPage(0);
+  await expect
+    .poll(() => readWindowColor(app, BAR_POINT))
+    .toEqual(SEPIA_CHROME_RGB);
+  await expect
+    .poll(() => readWindowColor(app, PAGE_MARGIN_POINT))
+    .toEqual(SEPIA_PAGE_RGB);
 }
-
-const readBarColor = app => readWindowColor(app, 300, 4);
-const readPageMarginColor = app => readWindowColor(app, 60, 300);
 
 test('acceptance 9: sepia applies to the chrome and the page at once, and survives a restart', async ({
   app,
@@ -22,13 +26,28 @@ test('acceptance 9: sepia applies to the chrome and the page at once, and surviv
   await app.getButton('settings.title').click();
 
   await app.page.getByRole('radio', {name: 'Sepia'}).click();
-  await expect.poll(() => readBarColor(app)).toEqual(SEPIA_CHROME_RGB);
+
+  await expect
+    .poll(() => readWindowColor(app, BAR_POINT))
+    .toEqual(SEPIA_CHROME_RGB);
+  await app.getButton('common.back').click();
+  await app.openDocument(getSampleTitle('report'));
+  await expectSepiaReader(app);
 
   await app.launch();
-  await app.getDocumentCard(getSampleTitle('report')).click();
-  await app.waitForSharpPage(0);
-  expect(await readBarColor(app)).toEqual(SEPIA_CHROME_RGB);
-  await expect.poll(() => readPageMarginColor(app)).toEqual(SEPIA_PAGE_RGB);
+
+  await app.openDocument(getSampleTitle('report'));
+  await expectSepiaReader(app);
+});
+
+test.describe('on a Korean device', () => {
+  test.use({locale: 'ko-KR'});
+
+  test('the app is in Korean', async ({app}) => {
+    await expect(
+      app.page.getByRole('button', {name: '가져오기'}),
+    ).toBeVisible();
+  });
 });
 
 test('About states the version, the privacy rule and the independence', async ({
@@ -63,7 +82,7 @@ test('an unexpected error saves the pending stroke and leads back to the Library
   await failRendering(app);
   await expect(app.getText('settings.crash.saved')).toBeVisible();
   await app.getButton('settings.crash.returnToLibrary').click();
-  await app.getDocumentCard('Budget').click();
+  await app.openDocument('Budget');
 
   await expect(getStrokePaths(app, 0, 'pen').first()).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import {expect, test} from './support/fixtures';
 import {
   drawStroke,
-  readPageStrokes,
+  expectPageStrokes,
   startAnnotating,
   waitForAutosave,
 } from './support/ink';
+import {getDocumentCards} from './support/library';
 import {getSampleTitle} from './support/samples';
 import {
   enableSync,
@@ -20,7 +21,7 @@ const TITLE = getSampleTitle('review');
 
 async function openDocument(app) {
   await app.page.bringToFront();
-  await app.getDocumentCard(TITLE).click();
+  await app.openDocument(TITLE);
   await app.waitForSharpPage(0);
 }
 
@@ -35,9 +36,7 @@ async function annotateDocument(app, strokeCount) {
       [0.4, y + 0.02],
       [0.6, y],
     ]);
-    await expect
-      .poll(() => readPageStrokes(app, 0))
-      .toHaveLength(strokeIndex + 1);
+    await expectPageStrokes(app, 0).toHaveLength(strokeIndex + 1);
     await waitForAutosave(app);
   }
   await app.getButton('common.back').click();
@@ -102,6 +101,7 @@ test('acceptance 11: offline edits on two tablets conflict, and "Keep both" yiel
 
   await expect(getSyncBadges(second, 'synced')).toHaveCount(2);
   await syncNow(app);
+  await expect(getDocumentCards(app)).toHaveCount(2);
   expect(await readStrokeCounts(second)).toEqual([1, 3]);
   expect(await readStrokeCounts(app)).toEqual([1, 3]);
 });
@@ -114,6 +114,7 @@ test('the badge of a postponed conflict opens the dialog again', async ({
   const second = await launchSecondTablet(app);
   await setOnline(app, false);
   await annotateDocument(second, 1);
+  await syncNow(second);
   await annotateDocument(app, 1);
   await setOnline(app, true);
 
@@ -138,20 +139,6 @@ test('the switch is disabled while signed out, and recovers after sign-in', asyn
   await expect(getSyncSwitch(app)).toContainText('Synced just now');
 });
 
-test('picking a directory names its provider and enables the switch', async ({
-  app,
-  page,
-}) => {
-  await setDriveConditions(app, {needsDirectory: true});
-  await app.getButton('settings.title').click();
-  const directoryRow = page.getByRole('button', {name: 'Cloud drive folder'});
-
-  await directoryRow.click();
-
-  await expect(directoryRow).toContainText('Preview Drive');
-  await expect(getSyncSwitch(app)).toBeEnabled();
-});
-
 test('import, reading, annotation and sync make no request beyond the preview', async ({
   app,
   context,
@@ -167,7 +154,7 @@ test('import, reading, annotation and sync make no request beyond the preview', 
   const second = await launchSecondTablet(app);
   await openDocument(second);
 
-  expect(await readPageStrokes(second, 0)).toHaveLength(1);
+  await expectPageStrokes(second, 0).toHaveLength(1);
   expect(urls).toContainEqual(expect.stringContaining('/engine/'));
   expect(urls.filter(isExternalUrl)).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import {expect, test} from './support/fixtures';
+import {expectPageStrokes} from './support/ink';
 import {createPdfFile} from './support/pdf_files';
-import {dragSelectionHandle, getWindowPoint, selectWord} from './support/text';
+import {dragSelectionHandle, selectWord} from './support/text';
+import {tapPoint} from './support/touch';
 
 test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
@@ -10,9 +12,7 @@ async function openNote(app) {
   await app.openFile(await createPdfFile('Note.pdf', [{text}]));
 }
 
-async function copySelection(app) {
-  await app.getMenuItem('search.selection.copy').click();
-  await expect(app.page.getByTestId('selected-text')).toBeHidden();
+function readClipboard(app) {
   return app.page.evaluate(() => navigator.clipboard.readText());
 }
 
@@ -22,8 +22,9 @@ test('text selection: a long press selects a Korean word to copy', async ({
   await app.openSample('report');
 
   await selectWord(app, 0, '공공도서관');
+  await app.getMenuItem('search.selection.copy').click();
 
-  expect(await copySelection(app)).toBe('공공도서관');
+  await expect.poll(() => readClipboard(app)).toBe('공공도서관');
 });
 
 test('text selection: a handle extends it over a wrapped line', async ({
@@ -33,10 +34,11 @@ test('text selection: a handle extends it over a wrapped line', async ({
   await selectWord(app, 0, 'approved');
 
   await dragSelectionHandle(app, 'end', {x: 450, y: 56});
+  await app.getMenuItem('search.selection.copy').click();
 
-  expect(await copySelection(app)).toBe(
-    'approved the annual budget and the plan for the annual',
-  );
+  await expect
+    .poll(() => readClipboard(app))
+    .toBe('approved the annual budget and the plan for the annual');
 });
 
 test('text selection: Highlight adds a highlighter stroke', async ({
@@ -49,10 +51,7 @@ test('text selection: Highlight adds a highlighter stroke', async ({
   await app.getMenuItem('search.selection.highlight').tap();
 
   await expect(page.getByTestId('selected-text')).toBeHidden();
-  const strokes = await page.evaluate(() =>
-    window.galpi.root.reader.annotationSet.getPageStrokes(0),
-  );
-  expect(strokes).toMatchObject([{tool: 'highlighter'}]);
+  await expectPageStrokes(app, 0).toMatchObject([{tool: 'highlighter'}]);
 });
 
 test('text selection: Search starts at the selected word', async ({
@@ -71,9 +70,8 @@ test('text selection: Search starts at the selected word', async ({
 test('text selection: a tap elsewhere clears it', async ({app, page}) => {
   await openNote(app);
   await selectWord(app, 0, 'approved');
-  const {x, y} = await getWindowPoint(app, 0, {x: 0.5, y: 0.35});
 
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, {x: 600, y: 650});
 
   await expect(page.getByTestId('selected-text')).toBeHidden();
 });

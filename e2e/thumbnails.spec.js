@@ -78,7 +78,9 @@ for (const [placement, width, expectedLeft] of [
 
     await openSidebar(app);
 
-    expect((await getViewportBox(app)).x).toBe(expectedLeft);
+    await expect
+      .poll(() => getViewportBox(app))
+      .toMatchObject({x: expectedLeft});
   });
 }
 

@@ -1,12 +1,15 @@
 import {expect, test} from './support/fixtures';
-import {readPageStrokes} from './support/ink';
+import {expectPageStrokes, startAnnotating} from './support/ink';
 import {
   getPageIndicator,
   goToPage,
   locateOnPage,
+  matchPagePoint,
   pinch,
   selectOverflowAction,
+  waitForSharpPages,
 } from './support/reader';
+import {getCurrentMatch, getSnippetRows, searchDocument} from './support/text';
 
 const RIGHT_PAGE_POINT = {x: 850, y: 400};
 
@@ -15,6 +18,7 @@ test.beforeEach(async ({app}) => {
   await goToPage(app, 4);
   await selectOverflowAction(app, 'reader.twoPageView');
   await app.waitForSharpPage(2);
+  await waitForSharpPages(app);
 });
 
 test('two-page view: the current page stays in view, beside its pair', async ({
@@ -42,35 +46,26 @@ test('two-page view: a pinch zooms around a point of the right page', async ({
 
   await pinch(app, {center: RIGHT_PAGE_POINT, scale: 3});
 
-  expect(await locateOnPage(app, 3, RIGHT_PAGE_POINT)).toEqual({
-    x: expect.closeTo(expected.x),
-    y: expect.closeTo(expected.y),
-  });
+  expect(await locateOnPage(app, 3, RIGHT_PAGE_POINT)).toEqual(
+    matchPagePoint(expected),
+  );
 });
 
 test('two-page view: ink lands on the right page', async ({app, page}) => {
   const expected = await locateOnPage(app, 3, RIGHT_PAGE_POINT);
-  await app.getButton('reader.annotate').click();
+  await startAnnotating(app);
 
   await page.mouse.click(RIGHT_PAGE_POINT.x, RIGHT_PAGE_POINT.y);
 
-  const [stroke] = await readPageStrokes(app, 3);
-  expect(stroke.points[0]).toMatchObject({
-    x: expect.closeTo(expected.x),
-    y: expect.closeTo(expected.y),
-  });
+  await expectPageStrokes(app, 3).toMatchObject([
+    {points: [matchPagePoint(expected)]},
+  ]);
 });
 
-test('two-page view: search reveals a match on a right page', async ({
-  app,
-  page,
-}) => {
-  await app.getButton('reader.search').click();
+test('two-page view: search reveals a match on a right page', async ({app}) => {
+  await searchDocument(app, 'budget');
 
-  await page.getByRole('searchbox').fill('budget');
-  await page.getByRole('button', {name: /^Page 2\b.*budget/i}).click();
+  await getSnippetRows(app, 2).click();
 
-  await expect(
-    app.getPage(1).getByTestId('search-current-match'),
-  ).toBeInViewport();
+  await expect(getCurrentMatch(app, 1)).toBeInViewport();
 });

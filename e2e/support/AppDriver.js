@@ -3,6 +3,7 @@ import {expect} from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 import i18n from '../../src/locales';
 import {readSample} from './samples';
+import {runWithoutTimeouts} from './timing';
 
 /** The steps that most end-to-end tests share, on one preview tablet. */
 export default class AppDriver {
@@ -64,9 +65,15 @@ export default class AppDriver {
     return card;
   }
 
+  openDocument(title) {
+    return runWithoutTimeouts(this.page, () =>
+      this.getDocumentCard(title).click(),
+    );
+  }
+
   async openFile(file) {
-    const card = await this.importFile(file);
-    await card.click();
+    await this.importFile(file);
+    await this.openDocument(path.parse(file.name).name);
     await this.waitForSharpPage(0);
   }
 

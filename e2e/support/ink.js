@@ -1,6 +1,11 @@
 import {expect} from '@playwright/test';
-import {PNG} from 'pngjs';
+import mapValues from 'lodash/mapValues';
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import {failCalls} from './calls';
 import {createPdfFile} from './pdf_files';
+import {captureWindow, findPixels} from './pixels';
+import {runWithoutTimeouts} from './timing';
 
 // Chromium reports a tip that lands with the barrel button held as the right button.
 const TIP_BUTTON = {button: 'left', buttons: 1};
@@ -80,9 +85,11 @@ export async function pressPen(page, point, {isBarrelPressed = false} = {}) {
 /** Draws through `[x, y, pressure?]` coordinates that are normalized to a page. */
 export async function drawStroke(app, pageIndex, coordinates, options) {
   const [first, ...others] = await toWindowPoints(app, pageIndex, coordinates);
-  const pen = await pressPen(app.page, first, options);
-  // No wait between the two, which a slow machine could stretch into a hold.
-  await Promise.all([pen.moveThrough(others), pen.lift()]);
+  await runWithoutTimeouts(app.page, async () => {
+    const pen = await pressPen(app.page, first, options);
+    await pen.moveThrough(others);
+    await pen.lift();
+  });
 }
 
 /** The committed strokes of `tool`: one path for each tile that a stroke spans. */
@@ -97,26 +104,19 @@ export function readPageStrokes(app, pageIndex) {
   );
 }
 
+/** Like `expect`, but it retries: input reaches the stores asynchronously. */
+export function expectPageStrokes(app, pageIndex) {
+  return expect.poll(() => readPageStrokes(app, pageIndex));
+}
+
 export function waitForAutosave(app) {
   return app.page.waitForFunction(
     () => !window.galpi.root.reader.annotationSet.hasUnsavedChanges,
   );
 }
 
-/** Makes writes of annotations fail. The result ends the failure. */
-export async function failAnnotationWrites(app) {
-  const restore = await app.page.evaluateHandle(() => {
-    const {fileSystem} = window.galpi.environment;
-    const {writeText} = fileSystem;
-    fileSystem.writeText = (path, text) =>
-      path.includes('/annotations/')
-        ? Promise.reject(new Error(`path ${path} is not writable`))
-        : writeText(path, text);
-    return () => {
-      fileSystem.writeText = writeText;
-    };
-  });
-  return () => restore.evaluate(restoreWrites => restoreWrites());
+export function failAnnotationWrites(app) {
+  return failCalls(app, 'fileSystem', 'writeText', /\/annotations\//);
 }
 
 /**
@@ -125,25 +125,30 @@ export async function failAnnotationWrites(app) {
  */
 export async function findColorBounds(app, pageIndex, rgb) {
   const box = await app.getPage(pageIndex).boundingBox();
-  const {data, width} = PNG.sync.read(
-    await app.page.screenshot({scale: 'css', mask: [getToolbar(app)]}),
+  const image = await captureWindow(app, {mask: [getToolbar(app)]});
+  const pixels = findPixels(image, color =>
+    color.every(
+      (value, channel) => Math.abs(value - rgb[channel]) <= COLOR_TOLERANCE,
+    ),
   );
-  let bounds = null;
-  for (let index = 0; index < data.length / 4; index++) {
-    const isMatch = rgb.every(
-      (value, channel) =>
-        Math.abs(data[index * 4 + channel] - value) <= COLOR_TOLERANCE,
-    );
-    if (isMatch) {
-      const x = ((index % width) + 0.5 - box.x) / box.width;
-      const y = (Math.floor(index / width) + 0.5 - box.y) / box.height;
-      bounds = {
-        left: Math.min(x, bounds?.left ?? x),
-        top: bounds?.top ?? y,
-        right: Math.max(x, bounds?.right ?? x),
-        bottom: y,
-      };
-    }
+  if (pixels.length === 0) {
+    return null;
   }
-  return bounds;
+  const normalizeX = ({x}) => (x + 0.5 - box.x) / box.width;
+  const normalizeY = ({y}) => (y + 0.5 - box.y) / box.height;
+  return {
+    left: normalizeX(minBy(pixels, 'x')),
+    top: normalizeY(minBy(pixels, 'y')),
+    right: normalizeX(maxBy(pixels, 'x')),
+    bottom: normalizeY(maxBy(pixels, 'y')),
+  };
+}
+
+/** Within 0.005 of the page, which is a quarter of a letter's width. */
+export function expectColorBounds(app, pageIndex, rgb, expectedBounds) {
+  return expect
+    .poll(() => findColorBounds(app, pageIndex, rgb))
+    .toMatchObject(
+      mapValues(expectedBounds, value => expect.closeTo(value, 2)),
+    );
 }

@@ -2,13 +2,13 @@ import fs from 'node:fs/promises';
 import {expect} from '@playwright/test';
 import {createFile} from './samples';
 
-export function openDocumentMenu(app, title) {
-  return app.getButton('library.menu.label', {title}).click();
+export function getDocumentCards(app) {
+  return app.page.getByRole('button', {name: /, (HWPX?|PDF), /});
 }
 
 /** `actionId` is a key of `library.menu` in the locale files. */
 export async function selectDocumentAction(app, title, actionId) {
-  await openDocumentMenu(app, title);
+  await app.getButton('library.menu.label', {title}).click();
   await app.getMenuItem(`library.menu.${actionId}`).click();
 }
 

@@ -1,7 +1,9 @@
 import {expect} from '@playwright/test';
 import times from 'lodash/times';
+import {failCalls} from './calls';
 import {createPdfFile} from './pdf_files';
-import {pressFingers} from './touch';
+import {runWithoutTimeouts} from './timing';
+import {dragFingers} from './touch';
 
 /** The distance between the fingers at the wide end of a pinch. */
 const PINCH_MAX_SPAN = 300;
@@ -20,10 +22,31 @@ export async function submitPageNumber(app, text) {
   await app.getButton('reader.goToPage.submit').click();
 }
 
+/** The drawn position of the pages follows the store's by a few frames. */
+function waitForPagePositions(app) {
+  return app.page.waitForFunction(() => {
+    const getBox = testId =>
+      document
+        .querySelector(`[data-testid="${testId}"]`)
+        .getBoundingClientRect();
+    const {viewport} = window.galpi.root.reader;
+    const frame = viewport.getPageFrame(viewport.currentPageIndex);
+    const viewportBox = getBox('viewport');
+    const pageBox = getBox(`page-${viewport.currentPageIndex}`);
+    const differences = [
+      pageBox.x - viewportBox.x - frame.x,
+      pageBox.y - viewportBox.y - frame.y,
+      pageBox.width - frame.width,
+    ];
+    return differences.every(difference => Math.abs(difference) < 2);
+  });
+}
+
 /** `pageNumber` starts at 1, as the user types it. */
 export async function goToPage(app, pageNumber) {
   await submitPageNumber(app, String(pageNumber));
   await app.waitForSharpPage(pageNumber - 1);
+  await waitForPagePositions(app);
 }
 
 export async function selectOverflowAction(app, key) {
@@ -50,6 +73,7 @@ export async function waitForSharpPages(app) {
       );
     return pageIndexes.length > 0 && pageIndexes.every(isSharp);
   });
+  await waitForPagePositions(app);
 }
 
 /** Sets an exact zoom, which a pinch cannot, around the viewport's middle. */
@@ -62,10 +86,8 @@ export async function setZoom(app, zoom) {
 }
 
 /** Drags one finger between two window points. */
-export async function swipe(app, from, to) {
-  const fingers = await pressFingers(app.page, [from]);
-  await fingers.moveTo([to]);
-  await fingers.lift();
+export function swipe(app, from, to) {
+  return dragFingers(app.page, [from], [to]);
 }
 
 /** Changes the distance between two fingers around `center` by `scale`. */
@@ -76,9 +98,11 @@ export async function pinch(app, {center, scale}) {
     {x: center.x + span / 2, y: center.y},
   ];
   const startSpan = PINCH_MAX_SPAN / Math.max(1, scale);
-  const fingers = await pressFingers(app.page, getPoints(startSpan));
-  await fingers.moveTo(getPoints(startSpan * scale));
-  await fingers.lift();
+  await dragFingers(
+    app.page,
+    getPoints(startSpan),
+    getPoints(startSpan * scale),
+  );
   await expect.poll(() => getZoom(app)).not.toBe(previousZoom);
   await waitForSharpPages(app);
 }
@@ -89,23 +113,25 @@ export async function locateOnPage(app, pageIndex, {x, y}) {
   return {x: (x - box.x) / box.width, y: (y - box.y) / box.height};
 }
 
+/** Matches a result of `locateOnPage` within 0.005 of the page. */
+export function matchPagePoint({x, y}) {
+  return {x: expect.closeTo(x), y: expect.closeTo(y)};
+}
+
 /** A PDF whose pages each show their number. */
 export function createNumberedPdf(pageCount, passwords) {
   const pages = times(pageCount, index => ({text: `Page ${index + 1}`}));
   return createPdfFile('Manual.pdf', pages, passwords);
 }
 
-/** Makes a page's renders fail until `window.failingPageIndex` changes. */
+/** Makes the renders of a PDF's page fail. The result ends the failure. */
 export function failPageRendering(app, pageIndex) {
-  return app.page.evaluate(failingPageIndex => {
-    const {pdfRasterizer} = window.galpi.environment;
-    const {renderPage} = pdfRasterizer;
-    window.failingPageIndex = failingPageIndex;
-    pdfRasterizer.renderPage = (handle, request) =>
-      request.pageIndex === window.failingPageIndex
-        ? Promise.reject(new Error(`pageIndex ${failingPageIndex} is damaged`))
-        : renderPage(handle, request);
-  }, pageIndex);
+  return failCalls(
+    app,
+    'pdfRasterizer',
+    'renderPage',
+    new RegExp(`"pageIndex":${pageIndex}\\b`),
+  );
 }
 
 /** Deletes the cache directory, as the system does when storage is low. */
@@ -138,10 +164,13 @@ export async function scrollWithWheel(app, distance) {
 /** Reveals the scroll handle and drags it down, without releasing it. */
 export async function dragScrollHandle(app, distance) {
   const handle = app.page.getByRole('slider');
-  await scrollWithWheel(app, 10);
-  await handle.hover();
+  // The handle hides itself after a timeout.
+  await runWithoutTimeouts(app.page, async () => {
+    await scrollWithWheel(app, 10);
+    await handle.hover();
+    await app.page.mouse.down();
+  });
   const {x, y, width, height} = await handle.boundingBox();
-  await app.page.mouse.down();
   await app.page.mouse.move(x + width / 2, y + height / 2 + distance, {
     steps: 10,
   });

@@ -1,7 +1,10 @@
 import {expect} from '@playwright/test';
-import {PNG} from 'pngjs';
 import {swipe} from './reader';
 import {pressFingers} from './touch';
+
+function getBoxCenter({x, y, width, height}) {
+  return {x: x + width / 2, y: y + height / 2};
+}
 
 export async function typeSearchQuery(app, query) {
   await app.getButton('reader.search').click();
@@ -42,24 +45,8 @@ export function getCurrentMatch(app, pageIndex) {
   return app.getPage(pageIndex).getByTestId('search-current-match');
 }
 
-/** Counts the pixels in a box of the window for which `isCounted(r, g, b)`. */
-export async function countPixels(app, clip, isCounted) {
-  const {data} = PNG.sync.read(await app.page.screenshot({clip}));
-  let pixelCount = 0;
-  for (let offset = 0; offset < data.length; offset += 4) {
-    pixelCount += isCounted(...data.subarray(offset, offset + 3)) ? 1 : 0;
-  }
-  return pixelCount;
-}
-
-/** Converts a point on a page, from 0 to 1 along each side, to the window. */
-export async function getWindowPoint(app, pageIndex, {x, y}) {
-  const box = await app.getPage(pageIndex).boundingBox();
-  return {x: box.x + x * box.width, y: box.y + y * box.height};
-}
-
-/** Where the first character of `text` is in the window. */
-export async function locateText(app, pageIndex, text) {
+/** The box in the window of the first character of `text`. */
+export async function getCharacterBox(app, pageIndex, text) {
   const textLayer = await app.page.evaluate(
     index => window.galpi.root.reader.session.getTextLayer(index),
     pageIndex,
@@ -68,7 +55,18 @@ export async function locateText(app, pageIndex, text) {
   const [x, y, w, h] = textLayer.boxes
     .slice(textLayer.text.indexOf(text) * 4)
     .map(value => value / 10000);
-  return getWindowPoint(app, pageIndex, {x: x + w / 2, y: y + h / 2});
+  const pageBox = await app.getPage(pageIndex).boundingBox();
+  return {
+    x: pageBox.x + x * pageBox.width,
+    y: pageBox.y + y * pageBox.height,
+    width: w * pageBox.width,
+    height: h * pageBox.height,
+  };
+}
+
+/** The window point at the centre of the first character of `text`. */
+export async function locateText(app, pageIndex, text) {
+  return getBoxCenter(await getCharacterBox(app, pageIndex, text));
 }
 
 /** Holds a finger on `text` until the selection menu appears. */
@@ -81,10 +79,8 @@ export async function selectWord(app, pageIndex, text) {
 
 /** @param {'start' | 'end'} edge */
 export async function dragSelectionHandle(app, edge, distance) {
-  const {x, y, width, height} = await app.page
-    .getByLabel(app.t(`search.selection.${edge}Handle`))
-    .boundingBox();
-  const from = {x: x + width / 2, y: y + height / 2};
+  const handle = app.page.getByLabel(app.t(`search.selection.${edge}Handle`));
+  const from = getBoxCenter(await handle.boundingBox());
   await swipe(app, from, {x: from.x + distance.x, y: from.y + distance.y});
 }
 

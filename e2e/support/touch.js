@@ -1,3 +1,5 @@
+import {runWithoutTimeouts, waitForPaint} from './timing';
+
 const STEP_COUNT = 20;
 
 function interpolate(from, to, fraction) {
@@ -22,6 +24,8 @@ export async function pressFingers(page, points) {
     });
   }
 
+  // The compositor decides whether a touch scrolls, from what was last painted.
+  await waitForPaint(page);
   await dispatchTouch('touchStart', points);
   return {
     async moveTo(targetPoints) {
@@ -45,4 +49,20 @@ export async function pressFingers(page, points) {
       return dispatchTouch('touchEnd', []);
     },
   };
+}
+
+export function dragFingers(page, startPoints, endPoints) {
+  return runWithoutTimeouts(page, async () => {
+    const fingers = await pressFingers(page, startPoints);
+    await fingers.moveTo(endPoints);
+    await fingers.lift();
+  });
+}
+
+export function tapPoint(page, {x, y}, {tapCount = 1} = {}) {
+  return runWithoutTimeouts(page, async () => {
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+      await page.touchscreen.tap(x, y);
+    }
+  });
 }
