@@ -1,9 +1,8 @@
 import {Mutex} from 'async-mutex';
-import {isCancellation, throwIfAborted} from '../utils/errors';
-import {rejectOnAbort} from '../utils/engine/timing';
+import {isCancellation, rejectOnAbort, throwIfAborted} from '../utils/errors';
+import {getCoverName, getDataName, PAGE_SIZES_KEY} from './cache_names';
 import DocumentConnection from './DocumentConnection';
 import {RenderPriority} from './RenderQueue';
-import {getCoverName, getDataName, PAGE_SIZES_KEY} from './cache_names';
 
 /** Pixels. Sharp on the widest Library card at two pixels per point. */
 const MAX_COVER_SIZE = {width: 440, height: 880};

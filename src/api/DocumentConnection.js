@@ -1,6 +1,9 @@
 import noop from 'lodash/noop';
-import {createCancellation, throwIfAborted} from '../utils/errors';
-import {rejectOnAbort} from '../utils/engine/timing';
+import {
+  createCancellation,
+  rejectOnAbort,
+  throwIfAborted,
+} from '../utils/errors';
 import RenderQueue from './RenderQueue';
 
 /** The connections that share each PageRenderer, and so one engine. */

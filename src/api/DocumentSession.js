@@ -1,21 +1,20 @@
 import noop from 'lodash/noop';
 import {DARK_PAGE_COLOR_MATRIX} from '../theme/page_colors';
-import {throwIfAborted} from '../utils/errors';
+import {rejectOnAbort, throwIfAborted} from '../utils/errors';
 import {
   chooseContents,
   isCompleteOutline,
 } from '../utils/outline/choose_contents';
 import {detectHeadings} from '../utils/outline/detect_headings';
-import {rejectOnAbort} from '../utils/engine/timing';
-import DocumentConnection from './DocumentConnection';
-import {RenderPriority} from './RenderQueue';
 import {
   getDataName,
   getImageName,
   PAGE_SIZES_KEY,
   PAGE_TEXTS_KEY,
 } from './cache_names';
+import DocumentConnection from './DocumentConnection';
 import {readStyledLines, readTextBatch} from './page_extraction';
+import {RenderPriority} from './RenderQueue';
 
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
 const TEXT_BATCH_PAGE_COUNT = 8;

@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
-import {rejectOnAbort} from '../utils/engine/timing';
-import {throwIfAborted} from '../utils/errors';
+import noop from 'lodash/noop';
+import {rejectOnAbort, throwIfAborted} from '../utils/errors';
 import EngineConnection from './EngineConnection';
 
 // The system may kill the engine at any time, but a file that crashes it will
@@ -36,7 +36,7 @@ export default class EngineClient {
   /** Starts to load the library for `format`, which is 'hwp' or 'pdf'. */
   warmUp(format) {
     // The request that needs the engine reports the same failure to the user.
-    this.sendRequest('warmUp', {format}).catch(() => {});
+    this.sendRequest('warmUp', {format}).catch(noop);
   }
 
   /**

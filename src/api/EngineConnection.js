@@ -1,5 +1,5 @@
+import {startActiveTimeout} from '../utils/engine/active_timeout';
 import {READY_MESSAGE, decodeChunk} from '../utils/engine/protocol';
-import {startActiveTimeout} from '../utils/engine/timing';
 import {AppError, ErrorCode, createCancellation} from '../utils/errors';
 import {REQUEST_TIMEOUT_MS} from '../utils/limits';
 

@@ -1,6 +1,6 @@
+import noop from 'lodash/noop';
 import uniqueId from 'lodash/uniqueId';
-import {rejectOnAbort} from '../utils/engine/timing';
-import {ErrorCode, throwIfAborted} from '../utils/errors';
+import {ErrorCode, rejectOnAbort, throwIfAborted} from '../utils/errors';
 import {PARSE_TIMEOUT_MS} from '../utils/limits';
 
 /**
@@ -76,6 +76,6 @@ export default class EngineDocument {
         }
       })
       // A failure restarts the engine, which also frees the document.
-      .catch(() => {});
+      .catch(noop);
   }
 }

@@ -1,6 +1,9 @@
 import minBy from 'lodash/minBy';
-import {rejectOnAbort} from '../utils/engine/timing';
-import {createCancellation, throwIfAborted} from '../utils/errors';
+import {
+  createCancellation,
+  rejectOnAbort,
+  throwIfAborted,
+} from '../utils/errors';
 
 /** A lower value runs first. Equal priorities run in the order of request. */
 export const RenderPriority = Object.freeze({

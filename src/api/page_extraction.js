@@ -1,30 +1,29 @@
 import times from 'lodash/times';
-import {ErrorCode, getErrorCode} from '../utils/errors';
+import {ErrorCode, recoverFromError} from '../utils/errors';
 
-/** A damaged page must not cost the text or the headings of the others. */
-async function recoverUnreadable(request, getFallback) {
-  try {
-    return await request;
-  } catch (error) {
-    if (getErrorCode(error) !== ErrorCode.FILE_UNREADABLE) {
-      throw error;
-    }
-    return getFallback();
-  }
-}
+// An unreadable page counts as empty, so that the other pages keep their results.
 
-export function readTextBatch(openDocument, firstPageIndex, count) {
-  const readPage = offset =>
-    recoverUnreadable(
-      openDocument.getPageTexts(firstPageIndex + offset, 1),
-      () => [''],
-    );
-  return recoverUnreadable(
-    openDocument.getPageTexts(firstPageIndex, count),
-    async () => (await Promise.all(times(count, readPage))).flat(),
+function readPageText(openDocument, pageIndex) {
+  return openDocument.getPageTexts(pageIndex, 1).then(
+    ([text]) => text,
+    recoverFromError(ErrorCode.FILE_UNREADABLE, () => ''),
   );
 }
 
+export function readTextBatch(openDocument, firstPageIndex, count) {
+  const readEachPage = () =>
+    Promise.all(
+      times(count, offset =>
+        readPageText(openDocument, firstPageIndex + offset),
+      ),
+    );
+  return openDocument
+    .getPageTexts(firstPageIndex, count)
+    .catch(recoverFromError(ErrorCode.FILE_UNREADABLE, readEachPage));
+}
+
 export function readStyledLines(openDocument, pageIndex) {
-  return recoverUnreadable(openDocument.getStyledLines(pageIndex), () => []);
+  return openDocument
+    .getStyledLines(pageIndex)
+    .catch(recoverFromError(ErrorCode.FILE_UNREADABLE, () => []));
 }

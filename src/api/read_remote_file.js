@@ -1,4 +1,4 @@
-import {ErrorCode, getErrorCode} from '../utils/errors';
+import {ErrorCode, recoverFromError} from '../utils/errors';
 import {assertFields} from '../utils/package/validation';
 import {isPackage} from '../utils/sync/drive_entries';
 import {parseTombstone} from '../utils/sync/tombstone';
@@ -28,27 +28,13 @@ async function readPackage(options, entry, path) {
   return {vector: contents.version.annotationSet.versionVector, contents};
 }
 
-async function parseFile(options, entry, path) {
+function parseFile(options, entry, path) {
   const readFile = isPackage(entry) ? readPackage : readTombstone;
-  try {
-    return await readFile(options, entry, path);
-  } catch (error) {
-    if (getErrorCode(error) === ErrorCode.FILE_UNREADABLE) {
-      return {invalidSinceMs: Date.now()};
-    }
-    throw error;
-  }
-}
-
-async function downloadIfPresent({session, onProgress}, entry) {
-  try {
-    return await session.downloadFile(entry, onProgress);
-  } catch (error) {
-    if (getErrorCode(error) === ErrorCode.FILE_NOT_FOUND) {
-      return null;
-    }
-    throw error;
-  }
+  return readFile(options, entry, path).catch(
+    recoverFromError(ErrorCode.FILE_UNREADABLE, () => ({
+      invalidSinceMs: Date.now(),
+    })),
+  );
 }
 
 /**
@@ -61,7 +47,9 @@ async function downloadIfPresent({session, onProgress}, entry) {
  */
 export async function readRemoteFile(options, entry) {
   const {fileSystem} = options.environment;
-  const path = await downloadIfPresent(options, entry);
+  const path = await options.session
+    .downloadFile(entry, options.onProgress)
+    .catch(recoverFromError(ErrorCode.FILE_NOT_FOUND, () => null));
   if (!path) {
     return null;
   }

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import {rejectOnAbort} from '../utils/engine/timing';
-import {AppError, ErrorCode} from '../utils/errors';
+import {AppError, ErrorCode, rejectOnAbort} from '../utils/errors';
 import {detectFileType, HEADER_SIZE_BYTES} from '../utils/files/file_signature';
 import {
   DocumentFormat,

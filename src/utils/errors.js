@@ -35,6 +35,16 @@ export function getErrorCode(error) {
   return error instanceof AppError ? error.code : ErrorCode.UNEXPECTED;
 }
 
+/** A `catch` handler that returns `getFallback()` for `code`, and else rethrows. */
+export function recoverFromError(code, getFallback) {
+  return error => {
+    if (getErrorCode(error) !== code) {
+      throw error;
+    }
+    return getFallback();
+  };
+}
+
 export function createCancellation() {
   return new AppError(ErrorCode.CANCELLED, 'The operation was cancelled');
 }
@@ -47,4 +57,18 @@ export function throwIfAborted(signal) {
   if (signal?.aborted) {
     throw createCancellation();
   }
+}
+
+/** Settles like `promise`, or rejects with CANCELLED as soon as `signal` aborts. */
+export function rejectOnAbort(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(createCancellation());
+    if (signal?.aborted) {
+      handleAbort();
+    }
+    signal?.addEventListener('abort', handleAbort);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', handleAbort));
+  });
 }

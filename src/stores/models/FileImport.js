@@ -3,8 +3,12 @@ import {getEnv} from 'mobx-state-tree';
 import DocumentConnection from '../../api/DocumentConnection';
 import {stageSourceFile} from '../../api/stage_source_file';
 import i18n from '../../locales';
-import {rejectOnAbort} from '../../utils/engine/timing';
-import {ErrorCode, getErrorCode, throwIfAborted} from '../../utils/errors';
+import {
+  ErrorCode,
+  getErrorCode,
+  rejectOnAbort,
+  throwIfAborted,
+} from '../../utils/errors';
 import {
   createUniqueTitle,
   getTitleFromFileName,
