@@ -120,7 +120,9 @@ test('reading, searching and annotating a protected PDF stores only its original
     session.getContents(),
   ]);
   await root.closeReader();
-  await root.librarySearch.index.indexPending(new AbortController().signal);
+  await root.librarySearch.index.indexPendingDocuments(
+    new AbortController().signal,
+  );
 
   const names = await listDocumentData(tablet);
   expect(names.map(name => name.split(documentId).at(-1))).toEqual([

@@ -12,7 +12,7 @@ function getPoint(columnIndex, lineIndex = 0) {
 /** On screen, a character is 19.5 points wide and lines are 41 points apart. */
 function dragHandle(selection, edge, columnCount, lineCount) {
   selection.beginDrag(edge, {x: 0, y: 0});
-  selection.dragTo({x: columnCount * 19.5, y: lineCount * 41});
+  selection.updateDrag({x: columnCount * 19.5, y: lineCount * 41});
   selection.endDrag();
 }
 

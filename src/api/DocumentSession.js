@@ -61,7 +61,7 @@ export default class DocumentSession {
       }
     };
     // The request that needs a result tries again and reports the failure.
-    return this.runOnce('preload', () => load().catch(noop));
+    return this.memoizeResult('preload', () => load().catch(noop));
   }
 
   /** Resolves to the URI of a page, or of `region` in pixels of the scaled page. */
@@ -108,7 +108,7 @@ export default class DocumentSession {
    */
   async readPageTexts({signal, onPageTexts = noop} = {}) {
     const cachedTexts = await rejectOnAbort(
-      this.runOnce('read-text', () => this.readData(PAGE_TEXTS_KEY)),
+      this.memoizeResult('read-text', () => this.readData(PAGE_TEXTS_KEY)),
       signal,
     );
     if (cachedTexts) {
@@ -127,7 +127,7 @@ export default class DocumentSession {
       texts.push(...batch);
       onPageTexts(index, batch);
     }
-    await this.runOnce('write-text', () =>
+    await this.memoizeResult('write-text', () =>
       this.writeData(PAGE_TEXTS_KEY, texts),
     );
     return texts;
@@ -173,7 +173,7 @@ export default class DocumentSession {
 
   extractTexts(firstPageIndex, count) {
     const key = `text-${firstPageIndex}`;
-    return this.runOnce(key, () =>
+    return this.memoizeResult(key, () =>
       this.runTextTask(key, openDocument =>
         readTextBatch(openDocument, firstPageIndex, count),
       ),
@@ -205,7 +205,7 @@ export default class DocumentSession {
   }
 
   getDocumentValue(key, compute) {
-    return this.runOnce(key, () => this.getCachedValue(key, compute));
+    return this.memoizeResult(key, () => this.getCachedValue(key, compute));
   }
 
   async getCachedValue(key, compute) {
@@ -219,7 +219,7 @@ export default class DocumentSession {
   }
 
   /** Keeps the result for the life of the session. A failure is not kept. */
-  runOnce(key, compute) {
+  memoizeResult(key, compute) {
     if (!this.results.has(key)) {
       const result = compute();
       this.results.set(key, result);

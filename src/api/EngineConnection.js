@@ -7,7 +7,7 @@ import {REQUEST_TIMEOUT_MS} from '../utils/limits';
 export const CANCELLATION_GRACE_MS = 300;
 
 // The first start after an update also unpacks the engine, which takes seconds.
-export const START_TIMEOUT_MS = 30 * 1000;
+const START_TIMEOUT_MS = 30 * 1000;
 
 /**
  * The bridge to one instance of the engine's host, from its mount until it

@@ -16,7 +16,7 @@ export default class IndexAttemptLog {
   }
 
   /** Resolves to the content hashes that this engine build has given up. */
-  async loadExhaustedHashes() {
+  async loadFailedHashes() {
     const record = JSON.parse(await this.keyValueStore.getItem(STORAGE_KEY));
     if (record?.cacheVersion === this.cacheVersion) {
       this.attemptCounts = record.attemptCounts;

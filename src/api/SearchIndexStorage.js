@@ -26,7 +26,7 @@ export default class SearchIndexStorage {
   }
 
   /** Resolves to those of `contentHashes` that are indexed. */
-  async filterIndexed(contentHashes) {
+  async filterIndexedHashes(contentHashes) {
     const names = new Set((await this.cache.listFiles()).map(({name}) => name));
     return contentHashes.filter(contentHash =>
       [PAGE_TEXTS_KEY, FILTER_KEY].every(key =>

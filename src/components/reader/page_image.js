@@ -25,7 +25,7 @@ function FadingImage({uri, frame, requestTime, onOpaque, onError}) {
   );
   const opacity = useSharedValue(shouldFade ? 0 : 1);
 
-  function fadeIn() {
+  function startFadeIn() {
     opacity.set(
       withTiming(1, {duration: FADE_DURATION_MS}, () => scheduleOnRN(onOpaque)),
     );
@@ -39,7 +39,7 @@ function FadingImage({uri, frame, requestTime, onOpaque, onError}) {
         resizeMode="stretch"
         resizeMethod="none"
         fadeDuration={0}
-        onLoad={shouldFade ? fadeIn : onOpaque}
+        onLoad={shouldFade ? startFadeIn : onOpaque}
         onError={onError}
         style={styles.image}
       />

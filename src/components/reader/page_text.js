@@ -17,7 +17,7 @@ function useScreenReaderEnabled() {
   return isEnabled;
 }
 
-function listSpokenLines(textLayer) {
+function listAccessibleLines(textLayer) {
   return getTextLines(textLayer).map(({start, end, rect}) => ({
     start,
     rect,
@@ -25,7 +25,7 @@ function listSpokenLines(textLayer) {
   }));
 }
 
-function SpokenText({text, rect, pageFrame, role}) {
+function AccessibleText({text, rect, pageFrame, role}) {
   const {x: left, y: top, width, height} = getRectFrame(rect, pageFrame);
   return (
     <View
@@ -37,21 +37,26 @@ function SpokenText({text, rect, pageFrame, role}) {
   );
 }
 
-const SpokenPage = observer(function SpokenPage({reader, pageIndex}) {
+const AccessiblePage = observer(function AccessiblePage({reader, pageIndex}) {
   const {t} = useTranslation();
   const textLayer = useTextLayer(reader.session, pageIndex);
-  const lines = textLayer ? listSpokenLines(textLayer) : [];
+  const lines = textLayer ? listAccessibleLines(textLayer) : [];
   const pageFrame = reader.viewport.getContentFrame(pageIndex);
   return (
     <>
-      <SpokenText
+      <AccessibleText
         role="heading"
         text={t('common.pageNumber', {number: pageIndex + 1})}
         rect={HEADING_RECT}
         pageFrame={pageFrame}
       />
       {lines.map(({start, text, rect}) => (
-        <SpokenText key={start} text={text} rect={rect} pageFrame={pageFrame} />
+        <AccessibleText
+          key={start}
+          text={text}
+          rect={rect}
+          pageFrame={pageFrame}
+        />
       ))}
     </>
   );
@@ -59,7 +64,7 @@ const SpokenPage = observer(function SpokenPage({reader, pageIndex}) {
 
 /** While a screen reader is on, puts an invisible element over each line. */
 export default function PageText(props) {
-  return useScreenReaderEnabled() && <SpokenPage {...props} />;
+  return useScreenReaderEnabled() && <AccessiblePage {...props} />;
 }
 
 const styles = StyleSheet.create({text: {position: 'absolute'}});

@@ -11,7 +11,7 @@ function createHandleDrag(selection, edge) {
     .onBegin(({absoluteX: x, absoluteY: y}) =>
       selection.beginDrag(edge, {x, y}),
     )
-    .onUpdate(({absoluteX: x, absoluteY: y}) => selection.dragTo({x, y}))
+    .onUpdate(({absoluteX: x, absoluteY: y}) => selection.updateDrag({x, y}))
     .onFinalize(() => selection.endDrag());
 }
 

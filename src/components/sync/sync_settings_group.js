@@ -12,7 +12,7 @@ import {formatSyncStatus} from './sync_messages';
 // The status line counts whole minutes.
 const CLOCK_INTERVAL_MS = 15 * 1000;
 
-const PROBLEM_STATUSES = [
+const FAILURE_STATUSES = [
   SyncStatus.UNAVAILABLE,
   SyncStatus.ERROR,
   SyncStatus.CONFLICT,
@@ -34,7 +34,7 @@ export default observer(function SyncSettingsGroup() {
   const nowMs = useCurrentTimeMs();
   const {status} = sync;
   const isUnavailable = status === SyncStatus.UNAVAILABLE;
-  const hasProblem = settings.syncEnabled && PROBLEM_STATUSES.includes(status);
+  const hasProblem = settings.syncEnabled && FAILURE_STATUSES.includes(status);
   const reachKey = canPickDirectory
     ? 'sync.reach.directory'
     : 'sync.reach.account';

@@ -26,7 +26,7 @@ export default types
     let builder = null;
     let holdSample = null;
     const scheduleStraighten = debounce(
-      () => self.straighten(),
+      () => self.straightenStroke(),
       HOLD_DURATION_MS,
     );
 
@@ -80,8 +80,8 @@ export default types
         }
       },
 
-      straighten() {
-        if (builder.straighten(getPageFrame())) {
+      straightenStroke() {
+        if (builder.straightenStroke(getPageFrame())) {
           holdSample = {...holdSample, isStraightened: true};
           Object.assign(self, builder.getPreview());
         }

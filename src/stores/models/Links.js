@@ -1,5 +1,5 @@
 import {flow, getRoot, types} from 'mobx-state-tree';
-import {findNearest} from '../../utils/text/hit_test';
+import {findNearestItem} from '../../utils/text/hit_test';
 
 // On-screen points. A footnote mark is much smaller than a fingertip.
 const MAX_TAP_DISTANCE = 12;
@@ -16,7 +16,7 @@ export default types.model('Links', {}).actions(self => ({
       return;
     }
     const pageFrame = reader.viewport.getPageFrame(pageIndex);
-    const link = findNearest(links, pagePoint, pageFrame, MAX_TAP_DISTANCE);
+    const link = findNearestItem(links, pagePoint, pageFrame, MAX_TAP_DISTANCE);
     if (link) {
       reader.goToPage(link.pageIndex);
     }

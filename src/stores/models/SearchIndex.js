@@ -64,8 +64,8 @@ export default types
     const loadState = flow(function* () {
       const contentHashes = self.documents.map(({contentHash}) => contentHash);
       const [indexed, failed] = yield Promise.allSettled([
-        self.storage.filterIndexed(contentHashes),
-        attemptLog.loadExhaustedHashes(),
+        self.storage.filterIndexedHashes(contentHashes),
+        attemptLog.loadFailedHashes(),
       ]);
       self.indexedHashes.replace(indexed.value ?? []);
       self.failedHashes.replace(failed.value ?? []);
@@ -108,7 +108,10 @@ export default types
       if (shouldRun) {
         abortController = new AbortController();
         const {signal} = abortController;
-        idleTimer = setTimeout(() => self.indexPending(signal), IDLE_DELAY_MS);
+        idleTimer = setTimeout(
+          () => self.indexPendingDocuments(signal),
+          IDLE_DELAY_MS,
+        );
       }
     }
 
@@ -136,7 +139,7 @@ export default types
         return self.load();
       },
 
-      indexPending: flow(function* (signal) {
+      indexPendingDocuments: flow(function* (signal) {
         yield self.load();
         while (!signal.aborted && self.nextDocument) {
           yield indexDocument(self.nextDocument, signal);

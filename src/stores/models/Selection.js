@@ -106,7 +106,7 @@ export default types
        * The caret moves as far as the finger does, which therefore never hides
        * it. It may cross the anchor, but the range is never left empty.
        */
-      dragTo(touchPoint) {
+      updateDrag(touchPoint) {
         if (!self.isDragging) {
           return;
         }

@@ -82,7 +82,7 @@ export default class DocumentQueue {
       }
       this.#waitingSession = session;
       this.#lastRun = this.runExclusive(() =>
-        semaphore.runExclusive(() => this.#runSafely(session, needsListing)),
+        semaphore.runExclusive(() => this.#runQueuedJob(session, needsListing)),
       );
     }
     return this.#lastRun;
@@ -115,7 +115,7 @@ export default class DocumentQueue {
     return hasOnlyPackages && !this.libraryDocument && !deletion;
   }
 
-  async #runSafely(session, needsListing) {
+  async #runQueuedJob(session, needsListing) {
     const hadLocalCopy = Boolean(this.libraryDocument);
     this.#waitingSession = null;
     try {

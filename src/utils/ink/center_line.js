@@ -53,16 +53,16 @@ function getVertices({points, width}, pageSize) {
 }
 
 /**
- * Appends the turn at `vertex` as a quadratic curve that starts `reach` before
- * it and ends `reach` after it. A corner has no reach: only its angle changes.
+ * Appends the turn at `vertex` as a quadratic curve that extends `tangentLength`
+ * to both sides of it. At a corner that length is 0, and only the angle changes.
  */
 function appendTurn(centerLine, vertex, next, radius) {
   const {x, y, pressure, angle} = vertex;
   const turn = normalizeAngle(next.angle - angle);
   const turnSize = Math.abs(turn);
-  const reach =
+  const tangentLength =
     turnSize < MIN_CORNER_ANGLE ? Math.min(vertex.length, next.length) / 2 : 0;
-  const sagitta = ((2 * reach + radius * turnSize) * turnSize) / 8;
+  const sagitta = ((2 * tangentLength + radius * turnSize) * turnSize) / 8;
   const neededStepCount = Math.ceil(
     Math.max(Math.sqrt(sagitta / CURVE_TOLERANCE), turnSize / MAX_STEP_ANGLE),
   );
@@ -73,8 +73,8 @@ function appendTurn(centerLine, vertex, next, radius) {
   const stepCount = Math.min(neededStepCount, MAX_STEPS_PER_TURN);
   for (let step = 0; step <= stepCount; step++) {
     const progress = step / stepCount;
-    const before = reach * (1 - progress) * (1 - progress);
-    const after = reach * progress * progress;
+    const before = tangentLength * (1 - progress) * (1 - progress);
+    const after = tangentLength * progress * progress;
     centerLine.push({
       x: x - before * Math.cos(angle) + after * Math.cos(next.angle),
       y: y - before * Math.sin(angle) + after * Math.sin(next.angle),

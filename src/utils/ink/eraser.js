@@ -33,14 +33,14 @@ function isStrokeTouched(stroke, {path, bounds, radius, pageSize}) {
   });
 }
 
-/** Returns the bounds of `path`, grown by `reach` page points. */
-function getSweptBounds(path, reach, {width, height}) {
+/** Returns the bounds of `path`, grown by `margin` page points. */
+function getSweptBounds(path, margin, {width, height}) {
   const {left, top, right, bottom} = getPointBounds(path);
   return {
-    left: left - reach / width,
-    top: top - reach / height,
-    right: right + reach / width,
-    bottom: bottom + reach / height,
+    left: left - margin / width,
+    top: top - margin / height,
+    right: right + margin / width,
+    bottom: bottom + margin / height,
   };
 }
 

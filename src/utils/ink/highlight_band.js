@@ -110,8 +110,8 @@ export function createBand(rect, pageSize) {
     ? [height, width]
     : [width, height];
   const minLength = thickness * MIN_BAND_ASPECT_RATIO * ROUNDING_MARGIN;
-  const reach = Math.max(length, minLength) / 2;
-  const points = [-reach, reach].map(offset =>
+  const halfLength = Math.max(length, minLength) / 2;
+  const points = [-halfLength, halfLength].map(offset =>
     createStrokePoint({
       x: rect.x + rect.w / 2 + (rect.isVertical ? 0 : offset / pageSize.width),
       y: getMiddleY(rect) + (rect.isVertical ? offset / pageSize.height : 0),

@@ -3,7 +3,7 @@ import {memoizeWeakly} from '../memoize_weakly';
 import {PATH_UNITS_PER_POINT} from './stroke_path';
 
 /** The share of the page below which a step is invisible in a page preview. */
-const MIN_STEP = 1 / 250;
+const MIN_STEP_DISTANCE = 1 / 250;
 
 /** Keeps the path that one more stroke changes short. */
 const MAX_STROKES_PER_PATH = 100;
@@ -16,7 +16,7 @@ const getLinePath = memoizeWeakly(({points}, pageSize) => {
       !previous ||
       index === points.length - 1 ||
       Math.abs(point.x - previous.x) + Math.abs(point.y - previous.y) >=
-        MIN_STEP;
+        MIN_STEP_DISTANCE;
     if (isNeeded) {
       numbers.push(
         Math.round(point.x * pageSize.width * PATH_UNITS_PER_POINT),

@@ -5,13 +5,13 @@ import {alignToAxis, isRoughlyStraight} from './straighten';
 import {createStrokePoint, interpolatePoints} from './stroke_point';
 
 /** In on-screen points. A smaller movement is sensor noise. */
-const MIN_STEP = 1.5;
+const MIN_STEP_DISTANCE = 1.5;
 
 /**
  * In on-screen points. The stroke follows a smaller step only in part, which
  * steadies a slow line. It follows a larger one fully, so fast writing has no lag.
  */
-const UNSMOOTHED_STEP = 3;
+const UNSMOOTHED_STEP_DISTANCE = 3;
 
 /** Bounds the points whose outline is computed again for each new sample. */
 const POINTS_PER_PART = 24;
@@ -36,7 +36,7 @@ export class StrokeBuilder {
     this.line = null;
     this.startTime = null;
     this.isOnPage = true;
-    this.heldPoints = [];
+    this.pendingPoints = [];
   }
 
   /** `sample` and `pageFrame` are in viewport coordinates. */
@@ -52,10 +52,10 @@ export class StrokeBuilder {
     // Off the page, points lie on its edge. They count only if the pen returns.
     const wasOnPage = this.isOnPage;
     this.isOnPage = containsPoint(pageFrame, sample.x, sample.y);
-    this.heldPoints.push(point);
+    this.pendingPoints.push(point);
     if (wasOnPage || this.isOnPage) {
-      this.heldPoints.forEach(held => this.addPoint(held, pageFrame));
-      this.heldPoints = [];
+      this.pendingPoints.forEach(pending => this.addPoint(pending, pageFrame));
+      this.pendingPoints = [];
     }
   }
 
@@ -63,7 +63,7 @@ export class StrokeBuilder {
    * Makes a roughly straight stroke a line, whose end then follows the pen.
    * Returns whether the stroke changed.
    */
-  straighten(pageFrame) {
+  straightenStroke(pageFrame) {
     const points = this.getPoints();
     if (this.line || !isRoughlyStraight(points, pageFrame)) {
       return false;
@@ -123,8 +123,8 @@ export class StrokeBuilder {
       (point.x - last.x) * pageFrame.width,
       (point.y - last.y) * pageFrame.height,
     );
-    if (step >= MIN_STEP) {
-      const ratio = Math.min(1, step / UNSMOOTHED_STEP);
+    if (step >= MIN_STEP_DISTANCE) {
+      const ratio = Math.min(1, step / UNSMOOTHED_STEP_DISTANCE);
       points.push(interpolatePoints(last, point, ratio));
       this.cutPart();
     } else if (point.pressure > last.pressure) {

@@ -4,17 +4,17 @@ import {DEFAULT_PRESSURE} from './tools';
 const POSITION_STEP_COUNT = 100000;
 const PRESSURE_STEP_COUNT = 100;
 
-function quantize(value, stepCount) {
+function quantizeFraction(value, stepCount) {
   return Math.round(Math.min(1, Math.max(0, value)) * stepCount) / stepCount;
 }
 
 /** Returns a point as it is stored: within range, and with no needless digits. */
 export function createStrokePoint({x, y, pressure, t = 0}) {
   return {
-    x: quantize(x, POSITION_STEP_COUNT),
-    y: quantize(y, POSITION_STEP_COUNT),
+    x: quantizeFraction(x, POSITION_STEP_COUNT),
+    y: quantizeFraction(y, POSITION_STEP_COUNT),
     pressure: Number.isFinite(pressure)
-      ? quantize(pressure, PRESSURE_STEP_COUNT)
+      ? quantizeFraction(pressure, PRESSURE_STEP_COUNT)
       : DEFAULT_PRESSURE,
     t: t > 0 ? Math.round(t) : 0,
   };

@@ -11,13 +11,13 @@ const MIN_FRAME_LINE_COUNT = 10;
 /** Frames count only where they hold this many times the text outside tables. */
 const MIN_FRAME_TEXT_FACTOR = 3;
 
-const getLength = lines => sumBy(lines, 'text.length');
+const getTextLength = lines => sumBy(lines, 'text.length');
 
 function isFrame(tableLines) {
   const wideLines = tableLines.filter(({rect}) => rect.w > WIDE_LINE_RATIO);
   return (
     tableLines.length >= MIN_FRAME_LINE_COUNT &&
-    getLength(wideLines) > getLength(tableLines) / 2
+    getTextLength(wideLines) > getTextLength(tableLines) / 2
   );
 }
 
@@ -29,8 +29,8 @@ function unwrapFrames(pages) {
     'table.id',
   );
   const framedLines = Object.values(tables).filter(isFrame).flat();
-  const unframedLength = getLength(lines.filter(({table}) => !table));
-  if (getLength(framedLines) <= unframedLength * MIN_FRAME_TEXT_FACTOR) {
+  const unframedLength = getTextLength(lines.filter(({table}) => !table));
+  if (getTextLength(framedLines) <= unframedLength * MIN_FRAME_TEXT_FACTOR) {
     return pages;
   }
   const framedLineSet = new Set(framedLines);

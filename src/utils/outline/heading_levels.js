@@ -26,10 +26,10 @@ const NUMBERING_ORDER = [
 ];
 
 /** Points. A box raises a heading above an unboxed one of the next size. */
-const BOX_PROMINENCE = 1.5;
+const BOX_SIZE_INCREMENT = 1.5;
 
-function getProminence({fontSize, isBoxed}) {
-  return Math.round(fontSize) + (isBoxed ? BOX_PROMINENCE : 0);
+function getEffectiveSize({fontSize, isBoxed}) {
+  return Math.round(fontSize) + (isBoxed ? BOX_SIZE_INCREMENT : 0);
 }
 
 function isDivision(heading) {
@@ -51,7 +51,7 @@ function isSubordinate(heading, other) {
   }
   const order = NUMBERING_ORDER.indexOf(heading.marker?.kind);
   const otherOrder = NUMBERING_ORDER.indexOf(other.marker?.kind);
-  const difference = getProminence(heading) - getProminence(other);
+  const difference = getEffectiveSize(heading) - getEffectiveSize(other);
   if (order < 0 || otherOrder < 0) {
     const isNumberAfterBullet =
       hasMarker(heading, MarkerKind.NUMBER) &&
@@ -76,7 +76,8 @@ function isInSection(heading, parent) {
   }
   if (isStandardTitle(parent)) {
     return (
-      getProminence(heading) < getProminence(parent) && !isDivision(heading)
+      getEffectiveSize(heading) < getEffectiveSize(parent) &&
+      !isDivision(heading)
     );
   }
   return isLabel(parent) || isSubordinate(heading, parent);

@@ -8,7 +8,7 @@ const MAX_TITLE_LINE_COUNT = 2;
 const FONT_SIZE_TOLERANCE = 0.6;
 
 /** Points. Text that is smaller than the body by more than this is a note. */
-const MAX_HEADING_SIZE_DEFICIT = 2;
+const MAX_SIZE_BELOW_BODY = 2;
 
 const TWO_LETTERS = /\p{L}.*\p{L}/u;
 const SENTENCE_END =
@@ -63,10 +63,8 @@ export function hasHeadingStyle({styleName}) {
   return HEADING_STYLE.test(styleName);
 }
 
-export function isSmallPrint(block, bodyStyle) {
-  return (
-    Math.round(block.fontSize) < bodyStyle.fontSize - MAX_HEADING_SIZE_DEFICIT
-  );
+export function isBelowBodySize(block, bodyStyle) {
+  return Math.round(block.fontSize) < bodyStyle.fontSize - MAX_SIZE_BELOW_BODY;
 }
 
 /** Whether a box, the size, the weight or the style sets it off from the body. */

@@ -43,7 +43,7 @@ const SQUARED_SECOND_DIGIT_ZERO = 0xf02c3;
 const parseNumeral = text =>
   Number(text) || ROMAN_NUMERALS.indexOf(text.normalize('NFKC')) + 1;
 const parseHangul = text => HANGUL_LETTERS.indexOf(text) + 1;
-const countFrom = first => text =>
+const createOrdinalParser = first => text =>
   text.codePointAt(0) - first.codePointAt(0) + 1;
 
 function parseSquaredNumber(text) {
@@ -107,11 +107,11 @@ const MARKER_RULES = [
     new RegExp(`^\\(?([${HANGUL_LETTERS}])\\)`),
     parseHangul,
   ],
-  [MarkerKind.LATIN, /^([A-H])\. /, countFrom('A')],
-  [MarkerKind.CIRCLED_NUMBER, /^([①-⑳])/, countFrom('①')],
-  [MarkerKind.CIRCLED_NUMBER, /^([➀-➉])/, countFrom('➀')],
-  [MarkerKind.FILLED_CIRCLED_NUMBER, /^([❶-❿])/, countFrom('❶')],
-  [MarkerKind.FILLED_CIRCLED_NUMBER, /^([➊-➓])/, countFrom('➊')],
+  [MarkerKind.LATIN, /^([A-H])\. /, createOrdinalParser('A')],
+  [MarkerKind.CIRCLED_NUMBER, /^([①-⑳])/, createOrdinalParser('①')],
+  [MarkerKind.CIRCLED_NUMBER, /^([➀-➉])/, createOrdinalParser('➀')],
+  [MarkerKind.FILLED_CIRCLED_NUMBER, /^([❶-❿])/, createOrdinalParser('❶')],
+  [MarkerKind.FILLED_CIRCLED_NUMBER, /^([➊-➓])/, createOrdinalParser('➊')],
   [
     MarkerKind.SQUARED_NUMBER,
     /^([\u{F02B1}-\u{F02B9}]|\u{F02BA}[\u{F02C3}-\u{F02CC}])/u,

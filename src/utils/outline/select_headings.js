@@ -6,7 +6,7 @@ import {
   isEmphasized,
   isHeavy,
   isLarger,
-  isSmallPrint,
+  isBelowBodySize,
   isStandardTitle,
   isTitleText,
 } from './heading_signals';
@@ -81,12 +81,12 @@ function hasSections(series, blocks, minLength) {
 }
 
 /** A single heading has no series to confirm that its number counts. */
-function canStandAlone(block) {
-  const isStrayNumber =
+function isValidSingleHeading(block) {
+  const isOutOfSequence =
     hasMarker(block, MarkerKind.NUMBER) &&
     block.marker.ordinal !== 1 &&
     !block.isBoxed;
-  return hasMarker(block, ...SECTION_KINDS) && !isStrayNumber;
+  return hasMarker(block, ...SECTION_KINDS) && !isOutOfSequence;
 }
 
 /** A numbered title box may also hold a slogan, which is a whole sentence. */
@@ -97,15 +97,15 @@ function isNumberedTitle(block) {
   );
 }
 
-function selectEmphasized(series, blocks) {
+function selectEmphasizedHeadings(series, blocks) {
   const isAccepted =
-    (series.length > 1 || canStandAlone(series[0])) &&
+    (series.length > 1 || isValidSingleHeading(series[0])) &&
     isMajority(series, isNumberedTitle) &&
     hasSections(series, blocks, MIN_SECTION_LENGTH.emphasized);
   return isAccepted ? series.filter(isNumberedTitle) : [];
 }
 
-function selectPlain(series, blocks) {
+function selectPlainHeadings(series, blocks) {
   const isAccepted =
     series.length > 1 &&
     hasMarker(series[0], ...SECTION_KINDS) &&
@@ -118,13 +118,13 @@ function selectPlain(series, blocks) {
   return isAccepted ? series.filter(isTitleText) : [];
 }
 
-function selectNumbered(series, {blocks, bodyStyle}) {
-  if (isMajority(series, block => isSmallPrint(block, bodyStyle))) {
+function selectNumberedHeadings(series, {blocks, bodyStyle}) {
+  if (isMajority(series, block => isBelowBodySize(block, bodyStyle))) {
     return [];
   }
   return isMajority(series, block => isEmphasized(block, bodyStyle))
-    ? selectEmphasized(series, blocks)
-    : selectPlain(series, blocks);
+    ? selectEmphasizedHeadings(series, blocks)
+    : selectPlainHeadings(series, blocks);
 }
 
 /** A letter ends with `붙임 1. 계획서 1부.` and perhaps `2. ...` under it. */
@@ -164,7 +164,7 @@ function selectSquareBullets(series, {blocks, bodyStyle}) {
     : [];
 }
 
-function isProminent(block, bodyStyle) {
+function hasStrongEmphasis(block, bodyStyle) {
   const signals = [
     block.isBoxed,
     isHeavy(block),
@@ -176,10 +176,10 @@ function isProminent(block, bodyStyle) {
 }
 
 /** A style that recurs on several pages, each time with new text under it. */
-function selectUnnumbered(series, {blocks, bodyStyle}) {
+function selectUnnumberedHeadings(series, {blocks, bodyStyle}) {
   const titles = series.filter(
     (block, index) =>
-      isProminent(block, bodyStyle) &&
+      hasStrongEmphasis(block, bodyStyle) &&
       isShortTitle(block, MAX_UNNUMBERED_TITLE_LENGTH) &&
       !CAPTION_OR_FIELD.test(block.text) &&
       series[index - 1]?.index !== block.index - 1 &&
@@ -213,8 +213,8 @@ const RULES_BY_MARKER_KIND = {
 export function selectHeadings(series, context) {
   const {marker} = series[0];
   if (!marker) {
-    return selectUnnumbered(series, context);
+    return selectUnnumberedHeadings(series, context);
   }
-  const applyRule = RULES_BY_MARKER_KIND[marker.kind] ?? selectNumbered;
+  const applyRule = RULES_BY_MARKER_KIND[marker.kind] ?? selectNumberedHeadings;
   return applyRule(series, context);
 }

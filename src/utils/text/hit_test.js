@@ -31,7 +31,12 @@ function getCaretDistance({rect, isVertical}, point, pageSize) {
 }
 
 /** Returns the item whose `rect` is nearest to `point`, within `maxDistance`. */
-export function findNearest(items, point, pageSize, maxDistance = Infinity) {
+export function findNearestItem(
+  items,
+  point,
+  pageSize,
+  maxDistance = Infinity,
+) {
   const getDistance = ({rect}) =>
     Math.hypot(...getDistances(rect, point, pageSize));
   const item = minBy(items, getDistance);
@@ -39,13 +44,13 @@ export function findNearest(items, point, pageSize, maxDistance = Infinity) {
 }
 
 function findGlyphInLine(textLayer, {start, end}, point, pageSize) {
-  return findNearest(getGlyphs(textLayer, start, end), point, pageSize);
+  return findNearestItem(getGlyphs(textLayer, start, end), point, pageSize);
 }
 
 /** Returns the nearest character as {offset, rect}, or null. */
 export function findGlyph(textLayer, point, pageSize, maxDistance) {
   const lines = getTextLines(textLayer);
-  const line = findNearest(lines, point, pageSize, maxDistance);
+  const line = findNearestItem(lines, point, pageSize, maxDistance);
   return line && findGlyphInLine(textLayer, line, point, pageSize);
 }
 
