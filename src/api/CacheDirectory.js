@@ -108,7 +108,7 @@ export default class CacheDirectory {
       this.countWrittenBytes(sizeBytes);
     } catch (error) {
       await fileSystem.remove(temporaryPath);
-      // The name determines the content, so an existing file is as good.
+      // The name determines the content, so an existing file is equivalent.
       if (getErrorCode(error) !== ErrorCode.FILE_EXISTS) {
         throw error;
       }

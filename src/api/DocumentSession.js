@@ -196,7 +196,7 @@ export default class DocumentSession {
     return this.connection.runTask({key, priority: RenderPriority.TEXT, run});
   }
 
-  /** A touch or a search highlight waits for these, so they rank with tiles. */
+  /** A touch or a search highlight waits for these, so they have tile priority. */
   getPageValue(key, run) {
     const priority = RenderPriority.VISIBLE_TILE;
     return this.getCachedValue(key, () =>

@@ -9,7 +9,7 @@ const KEY_PREFIX = 'document/';
 const RECORD_FILE_NAME = 'record.json';
 
 // Replaces a record while its directory moves. If the app is killed meanwhile,
-// the next launch keeps the document exactly when its directory is in place.
+// the next launch keeps the document exactly when its directory exists.
 const PENDING_MARKER = 'pending';
 
 /**

@@ -3,7 +3,7 @@ import {READY_MESSAGE, decodeChunk} from '../utils/engine/protocol';
 import {AppError, ErrorCode, createCancellation} from '../utils/errors';
 import {REQUEST_TIMEOUT_MS} from '../utils/limits';
 
-// Most parses end sooner than a restart would, so a cancelled one may finish.
+// A cancelled parse gets this long to finish, because a restart takes longer.
 export const CANCELLATION_GRACE_MS = 300;
 
 // The first start after an update also unpacks the engine, which takes seconds.

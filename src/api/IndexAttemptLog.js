@@ -5,7 +5,7 @@ const MAX_ATTEMPT_COUNT = 3;
 
 /**
  * Counts the attempts to index each content hash. An attempt is recorded before
- * it starts, so a document that gets the app killed is given up too.
+ * it starts, so a process termination during indexing also counts as a failure.
  */
 export default class IndexAttemptLog {
   attemptCounts = {};
@@ -15,7 +15,7 @@ export default class IndexAttemptLog {
     this.cacheVersion = pageRenderer.cacheVersion;
   }
 
-  /** Resolves to the content hashes that this engine build has given up. */
+  /** Resolves to the hashes that reached MAX_ATTEMPT_COUNT with this engine build. */
   async loadFailedHashes() {
     const record = JSON.parse(await this.keyValueStore.getItem(STORAGE_KEY));
     if (record?.cacheVersion === this.cacheVersion) {

@@ -31,7 +31,7 @@ export default class PackageArchive {
     this.zipArchive = environment.zipArchive;
   }
 
-  /** Applies the reader's rules first, so that the package can be imported. */
+  /** Validates like `extractPackage`, so that the package can be imported. */
   async createPackage({document, originalPath, version, outputPath}) {
     assertAnnotationSet(version.annotationSet);
     await withStagingDirectory(this.environment, async directory => {

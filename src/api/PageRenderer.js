@@ -23,7 +23,7 @@ export default class PageRenderer {
   /**
    * `path` is under the library directory, and its extension names its format.
    * With a `contentHash`, the engine reuses its last parse of the same content.
-   * The `pageSizes` of an earlier open spare the platform from reading them.
+   * With the `pageSizes` of an earlier open, the platform does not read them again.
    */
   async open(path, password, {contentHash, pageSizes, signal} = {}) {
     throwIfAborted(signal);

@@ -9,7 +9,7 @@ import {getDataName, PAGE_TEXTS_KEY} from './cache_names';
 
 const FILTER_KEY = 'text-filter';
 
-// Recent texts spare the next keystroke the disk. This is about 16 MB.
+// About 16 MB of text stays in memory, so that the next query reads no file.
 const MAX_RECENT_CHARACTER_COUNT = 4000000;
 
 /**

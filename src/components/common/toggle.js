@@ -5,7 +5,7 @@ import {useTheme} from '../context/theme';
 
 const THUMB_ON_OFFSET = 20;
 
-/** The picture of a switch. The row around it takes the touch and the role. */
+/** A passive switch. Its parent row handles the press and has the role. */
 export default function Toggle({isOn}) {
   const {colors} = useTheme();
   const thumbStyle = useAnimatedStyle(() => {

@@ -1,7 +1,7 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {useEnvironment} from '../context/stores';
 
-// Leaves the processor to the first screen.
+// Keeps the warm-up from competing with the first render for CPU time.
 const WARM_UP_DELAY_MS = 500;
 
 /** Mounts the engine's host, and a new one whenever EngineClient restarts it. */

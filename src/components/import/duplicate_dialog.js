@@ -16,7 +16,7 @@ export default function DuplicateDialog({
   const messageKey = hasDifferentAnnotations
     ? 'library.duplicate.differentAnnotations'
     : 'library.duplicate.message';
-  // The primary button never leaves annotations behind.
+  // The primary choice never discards the package's annotations.
   const [primaryChoice, secondaryChoice] = hasDifferentAnnotations
     ? [IMPORT_COPY, OPEN_EXISTING]
     : [OPEN_EXISTING, IMPORT_COPY];

@@ -13,7 +13,7 @@ import {useTheme} from '../context/theme';
 /** In on-screen points. Ink at its true width would fade out in a thumbnail. */
 const MIN_LINE_WIDTH = 0.6;
 
-/** A thumbnail waits for a pause, so that it never competes with the pen. */
+/** Debounces thumbnail updates, so that they do not delay stylus input. */
 const UPDATE_DELAY_MS = 600;
 
 function useDebouncedValue(value, delayMs) {

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../context/theme';
 
-/** The bookmark that hangs from the top edge of its parent. */
+/** The bookmark indicator, positioned at the top edge of its parent. */
 export default function Ribbon({width, right, ...props}) {
   const {colors} = useTheme();
   return (

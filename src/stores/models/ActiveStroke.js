@@ -6,10 +6,10 @@ import {reusePartPaths} from '../../utils/ink/stroke_path';
 
 const HOLD_DURATION_MS = 500;
 
-/** In on-screen points. A hand that holds still trembles less than this. */
+/** In on-screen points. Movement within this radius counts as a hold. */
 const HOLD_TOLERANCE = 4;
 
-/** Samples prove a pause when they are this far apart; timers are less exact. */
+/** A gap between sample timestamps that confirms the hold timer. */
 const MIN_HOLD_SAMPLE_GAP_MS = HOLD_DURATION_MS * 0.8;
 
 /** The stroke being drawn. It has the same contact actions as Eraser. */

@@ -105,7 +105,7 @@ export default types
         });
       },
 
-      /** Existing values stay: they describe the text that the ink was put on. */
+      /** Existing values stay: they describe the text at the time of the first stroke. */
       applyPageTextHash(pageIndex, hash, engineVersion) {
         self.applyFields({
           engineVersion:

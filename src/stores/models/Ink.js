@@ -93,9 +93,9 @@ export default types
       PALM_REJECTION_TIMEOUT_MS,
     );
 
-    /** The tool is chosen once: a button pressed by accident spoils no stroke. */
+    /** `target` is fixed here, so a later change of `buttons` has no effect. */
     function beginContact({toolType, buttons}) {
-      // A finger that is down when the stylus lands is the writer's hand.
+      // Palm rejection: a new contact cancels a finger contact in progress.
       endContact({isCancelled: self.contact?.isFinger});
       const isFinger = toolType === InputToolType.FINGER;
       const isErasing =

@@ -94,7 +94,7 @@ export default types
       }
       const {lastJump} = reader;
       reader.revealRect(match.page.pageIndex, rect);
-      // Each keystroke jumps, but the user wants to return to before the first.
+      // Consecutive jumps caused by typing keep the origin of the first one.
       if (isTyped && lastJump && lastJump === typedJump) {
         reader.recordJump(lastJump.origin);
       }

@@ -10,7 +10,7 @@ import {getRetryDelayMs} from '../../utils/sync/timing';
 import {SyncState} from '../enums/sync';
 import {syncDocument} from './sync_document';
 
-// These say nothing about the document, so it stays pending.
+// These errors are not specific to a document, so its syncState stays PENDING.
 const CONNECTION_ERROR_CODES = [
   ErrorCode.DRIVE_UNREACHABLE,
   ErrorCode.DRIVE_UNAVAILABLE,
@@ -57,7 +57,7 @@ export default class DocumentQueue {
     this.downloadProgress = progress;
   }
 
-  /** A conflict or an error outlasts further edits. */
+  /** Changes SYNCED to PENDING. CONFLICT and ERROR are kept. */
   markChanged() {
     this.#hasLocalChange = true;
     if (this.libraryDocument?.syncState === SyncState.SYNCED) {

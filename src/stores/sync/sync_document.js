@@ -57,7 +57,7 @@ async function reconcileFiles(job, files, local) {
 }
 
 /**
- * Brings the local copy and the drive's files of one document together.
+ * Reconciles the local copy of one document with its files on the drive.
  *
  * @param {SyncJob} job
  * @returns {Promise<{action: string, conflictFile: ?object, isSettled: boolean}>}

@@ -1,7 +1,7 @@
 /** A sharper turn is a corner, as in ㄱ or ㄹ, and is not rounded off. */
 const MIN_CORNER_ANGLE = (70 * Math.PI) / 180;
 
-/** How far an edge may stray from its curve, in page points: 0.5 px at 400%. */
+/** The maximum error of the flattened curve, in page points: 0.5 px at 400%. */
 const CURVE_TOLERANCE = 0.03;
 
 /** Bounds the work for one turn, whatever the page size and stroke width. */

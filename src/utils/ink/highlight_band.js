@@ -11,7 +11,7 @@ import {createStrokePoint} from './stroke_point';
 /** A stroke along a line is at least this many times as long as it is thick. */
 const MIN_STROKE_ASPECT_RATIO = 2;
 
-/** How far a stroke may wander across its line, in line heights. */
+/** The maximum extent of a stroke across its line, in line heights. */
 const MAX_DRIFT_RATIO = 1.1;
 
 /** How far a stroke's middle may be from its line's middle, in line heights. */
@@ -23,7 +23,7 @@ const MIN_COVERAGE_RATIO = 0.5;
 /** The share of a character's width that a stroke must cover to include it. */
 const MIN_GLYPH_COVERAGE_RATIO = 0.3;
 
-/** Keeps a widened band a band after its points are rounded. */
+/** Keeps a band above MIN_BAND_ASPECT_RATIO after its points are quantized. */
 const ROUNDING_MARGIN = 1.05;
 
 /** In page points. A package rejects a width of 0, or one as large as a page. */

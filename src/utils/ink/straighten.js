@@ -4,10 +4,10 @@ import {getDistance, getDistanceToSegment} from '../geometry/segments';
 /** In on-screen points. A pause after a shorter stroke is part of handwriting. */
 const MIN_LINE_LENGTH = 40;
 
-/** How far a stroke may stray from its chord ÷ the chord's length. */
+/** The maximum distance of a point from the chord, per unit of chord length. */
 const MAX_DEVIATION_RATIO = 0.08;
 
-/** A longer path ÷ chord is a deliberate wave or a back-and-forth stroke. */
+/** The maximum ratio of path length to chord length. It excludes waves. */
 const MAX_LENGTH_RATIO = 1.1;
 
 /** A line within 3° of an axis is meant to be parallel to it. */

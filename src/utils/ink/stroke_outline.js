@@ -14,10 +14,10 @@ const PENCIL_THINNING = 0.5;
 /** Outline points closer than this share of the width are merged. */
 const OUTLINE_SMOOTHING = 0.04;
 
-/** A straight highlighter stroke has flat ends from this length ÷ width on. */
+/** A straight highlighter stroke has flat ends from this length-to-width ratio. */
 export const MIN_BAND_ASPECT_RATIO = 0.25;
 
-/** The corner radius of such a band ÷ its width. */
+/** The corner radius of such a band, as a fraction of its width. */
 const BAND_CORNER_RATIO = 0.14;
 
 const STEPS_PER_QUADRANT = 8;

@@ -80,7 +80,7 @@ export function getStrokeRadius({tool, width}, pressure) {
 
 /**
  * Returns the recent colours, oldest first, after a change from `previousColor`
- * to `color`. Switching among them moves none, so each stays under the finger.
+ * to `color`. A `color` that is already listed leaves the order unchanged.
  */
 export function addRecentColor(recentColors, color, previousColor) {
   if (recentColors.includes(color)) {

@@ -11,7 +11,7 @@ import {createBaseGrid, listTileRegions} from './tiles';
  * @property {boolean} isDark
  */
 
-/** More than a screenful, and a bound for zooms that outrun the renderer. */
+/** Covers the viewport, and bounds memory when zooming is faster than rendering. */
 const MAX_OUTDATED_IMAGE_COUNT = 24;
 
 function createImage({pageIndex, isDark}, grid, region) {

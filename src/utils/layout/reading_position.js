@@ -5,7 +5,7 @@ import {CONTROL_INSET} from './camera';
 /** A revealed frame lands this far down the viewport, above a keyboard. */
 const REVEAL_HEIGHT_FRACTION = 1 / 3;
 
-/** Rounding makes the visibility of equally visible pages differ by less. */
+/** Visibility is rounded to a percent, so that equally visible pages tie. */
 const VISIBILITY_PRECISION = 100;
 
 /** How much of what could fit in `viewportFrame` is inside it, in percent. */

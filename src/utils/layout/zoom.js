@@ -1,7 +1,7 @@
 const FIT_ZOOM = 1;
 const DOUBLE_TAP_ZOOM = 2;
 
-/** A pinch sticks at fit to width while it is this close. */
+/** A pinch zoom within this distance of FIT_ZOOM snaps to it. */
 const SNAP_DISTANCE = 0.04;
 
 /** Two fingers that only scroll still drift apart by up to this fraction. */

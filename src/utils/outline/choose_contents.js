@@ -3,7 +3,7 @@ import {MAX_TITLE_LENGTH} from './heading_signals';
 /** An outline with fewer entries may be a style that was applied by accident. */
 const MIN_COMPLETE_ENTRY_COUNT = 3;
 
-/** One within less than this share of the pages came with a pasted chapter. */
+/** An outline that spans a smaller share of the pages covers only a pasted part. */
 const MIN_COMPLETE_PAGE_RATIO = 0.3;
 
 /** Some authors use outline levels only to number questions or sentences. */

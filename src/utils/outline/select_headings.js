@@ -15,7 +15,7 @@ import {hasMarker, MarkerKind} from './markers';
 /** The share of a series that decides for all of its members. */
 const MAJORITY_RATIO = 0.6;
 
-/** Above two in three: a letter has one long item between two short ones. */
+/** Above 2/3, to reject the three items of a letter, of which two are short. */
 const PLAIN_MAJORITY_RATIO = 0.7;
 
 /** Characters. Without emphasis, only a title this short differs from an item. */

@@ -6,8 +6,8 @@ import {getGlyphs, getTextLines} from './geometry';
 // mark, or the vowel or final consonant of decomposed Hangul.
 const CONTINUATION_UNIT = /[\uDC00-\uDFFF\u0300-\u036F\u1160-\u11FF]/;
 
-// A caret in the row of a short line belongs to it, although a longer line of
-// the next row is nearer. Leaving a row costs this much more than moving along.
+// Distance across rows weighs this much more than distance along a row, so a
+// short line in the row of the point wins over a longer line in the next row.
 const ROW_DISTANCE_WEIGHT = 100;
 
 /**

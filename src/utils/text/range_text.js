@@ -66,7 +66,7 @@ function getLineSeparator(pageText, line, nextLine) {
 
 /**
  * Lists the breaks between the visual lines of a PDF page, each with the text
- * that takes its place in a copy. A break includes the hyphen of a split word.
+ * that replaces it in a copy. A break includes the hyphen of a split word.
  *
  * @returns {{start, end, separator}[]}
  */

@@ -45,7 +45,7 @@ export function getHandles(lines, pageSize) {
   ];
 }
 
-/** Places the menu above the selection, else below it, and always in view. */
+/** Positions the menu above the selection, else below it, and always in view. */
 export function getMenuPosition(selectionFrame, menuSize, viewportSize) {
   const {x, y, width, height} = selectionFrame;
   const topAbove = y - MENU_GAP - menuSize.height;
