@@ -80,6 +80,7 @@ export function createFakeCloudDrive({
     async download(name, onProgress) {
       const storage = getStorage();
       await simulateTransfer(onProgress);
+      await fileSystem.createDirectory(downloadDirectory);
       const path = `${downloadDirectory}/${crypto.randomUUID()}`;
       await fileSystem.writeAllBytes(path, await storage.readFile(name));
       return path;

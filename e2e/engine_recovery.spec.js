@@ -1,3 +1,4 @@
+import {killEngineDuring} from './support/engine';
 import {expect, test} from './support/fixtures';
 import {
   drawStroke,
@@ -10,27 +11,6 @@ import {readPdf} from './support/pdf_reading';
 import {clearPageCache, goToPage, selectOverflowAction} from './support/reader';
 import {getSampleTitle} from './support/samples';
 import {getSnippetRows, searchDocument} from './support/text';
-
-/**
- * Ends the engine's process right after it is sent the next request for
- * `method`. The result waits until that has happened.
- */
-async function killEngineDuring(app, method) {
-  const connectionHandle = await app.page.evaluateHandle(methodName => {
-    const connection = window.galpi.environment.engineClient.getConnection();
-    const {postMessage} = connection.host;
-    connection.host.postMessage = message => {
-      postMessage(message);
-      if (JSON.parse(message).method === methodName) {
-        const frame = document.querySelector('iframe[title="engine"]');
-        frame.dispatchEvent(new Event('terminate'));
-      }
-    };
-    return connection;
-  }, method);
-  return () =>
-    app.page.waitForFunction(({hasCrashed}) => hasCrashed, connectionHandle);
-}
 
 async function annotateSample(app, sampleName) {
   await app.openSample(sampleName);
@@ -65,7 +45,7 @@ test('a stroke is stored although the engine is killed during a render', async (
 
   await app.getButton('common.back').click();
   await app.launch();
-  await app.getDocumentCard(getSampleTitle('report')).click();
+  await app.openDocument(getSampleTitle('report'));
   await app.waitForSharpPage(0);
   await expectPageStrokes(app, 0).toHaveLength(1);
 });

@@ -10,6 +10,7 @@ const FILES_PREFIX = `${KEY_PREFIX}files/`;
 export default class SyncRecords {
   #keyValueStore;
   #values = null;
+  #unsavedKeys = new Set();
 
   constructor({keyValueStore}) {
     this.#keyValueStore = keyValueStore;
@@ -70,10 +71,28 @@ export default class SyncRecords {
     return this.#writeValue(FILES_PREFIX + documentId, knownFiles);
   }
 
+  /** Repeats the writes that failed, as on full storage. */
+  async saveUnsavedValues() {
+    await Promise.all([...this.#unsavedKeys].map(key => this.#saveValue(key)));
+  }
+
   async #writeValue(key, value) {
     if (!isEqual(this.#values.get(key), value)) {
       this.#values.set(key, value);
-      await this.#keyValueStore.setItem(key, JSON.stringify(value));
+      await this.#saveValue(key);
+    }
+  }
+
+  async #saveValue(key) {
+    this.#unsavedKeys.delete(key);
+    try {
+      await this.#keyValueStore.setItem(
+        key,
+        JSON.stringify(this.#values.get(key)),
+      );
+    } catch (error) {
+      this.#unsavedKeys.add(key);
+      throw error;
     }
   }
 }

@@ -80,7 +80,12 @@ export default types
             `Document id ${fields.id} is already in the library`,
           );
         }
-        const record = createDocumentRecord({...fields, title: version.title});
+        const record = createDocumentRecord({
+          ...fields,
+          title: version.title,
+          // A package can hold a name of any length, and a record must stay small.
+          originalFileName: normalizeTitle(fields.originalFileName),
+        });
         const {documentStorage} = environment;
         yield documentStorage.addDocument({record, originalPath, version});
         return insertDocument(record);
@@ -109,8 +114,11 @@ export default types
 
       /** The user's delete, which sync carries to the other tablets. */
       deleteDocument: flow(function* (id) {
-        yield getRoot(self).sync.recordDeletion(id);
+        const {sync} = getRoot(self);
+        yield sync.recordDeletion(id);
         yield self.removeDocument(id);
+        // On full storage, the tombstone fits only now.
+        yield sync.records.saveUnsavedValues().catch(noop);
       }),
 
       renameDocument(id, title) {

@@ -97,6 +97,7 @@ export default types
 
     async function syncDocuments(session) {
       await self.records.load();
+      await self.records.saveUnsavedValues();
       await self.records.setDriveId(session.driveId);
       await self.queues.requestRuns(session, [
         ...getRoot(self).library.documents.keys(),

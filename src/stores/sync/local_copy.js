@@ -72,6 +72,6 @@ export async function writeLocalTombstone(root, documentId) {
     vector: await readDeletedVector(root, documentId),
     driveId: root.settings.syncEnabled ? driveId : null,
   };
-  // Deleting must work on full storage. The record then lasts until the app ends.
+  // Deleting must work on full storage. The write is repeated afterwards.
   await records.setDeletion(documentId, deletion).catch(noop);
 }

@@ -15,6 +15,9 @@ import {
 // In page points. Far above the widest tool, and about the width of A4.
 const MAX_STROKE_WIDTH = 600;
 
+// Beyond any real count of saves, and low enough that more saves stay valid.
+const MAX_REVISION = 2 ** 32;
+
 function isFraction(value) {
   return typeof value === 'number' && value >= 0 && value <= 1;
 }
@@ -83,6 +86,7 @@ export function parseAnnotationSet(text) {
   const {deviceId, revision, versionVector, bookmarks} = annotationSet;
   return {
     ...annotationSet,
+    revision: Math.min(revision, MAX_REVISION),
     versionVector: versionVector ?? {[deviceId]: revision},
     bookmarks: [...new Set(bookmarks)].sort((first, second) => first - second),
     engineVersion: annotationSet.engineVersion ?? null,
