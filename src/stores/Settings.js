@@ -1,4 +1,12 @@
-import {applySnapshot, flow, getEnv, getSnapshot, types} from 'mobx-state-tree';
+import pickBy from 'lodash/pickBy';
+import {
+  applySnapshot,
+  flow,
+  getEnv,
+  getSnapshot,
+  getType,
+  types,
+} from 'mobx-state-tree';
 import {loadDeviceId} from '../api/device_id';
 import i18n from '../locales';
 import {THEME_NAMES} from '../theme/themes';
@@ -10,6 +18,17 @@ const SETTINGS_KEY = 'settings';
 /** An enumeration that defaults to its first value. */
 function createChoiceType(values) {
   return types.optional(types.enumeration(values), values[0]);
+}
+
+/** Omits the fields that are not valid for `modelType`, which get their defaults. */
+function parseSnapshot(modelType, json) {
+  try {
+    return pickBy(JSON.parse(json), (value, field) =>
+      modelType.is({[field]: value}),
+    );
+  } catch {
+    return {};
+  }
 }
 
 export default types
@@ -35,7 +54,7 @@ export default types
         environment.keyValueStore.getItem(SETTINGS_KEY),
         loadDeviceId(environment),
       ]);
-      applySnapshot(self, JSON.parse(json) ?? {});
+      applySnapshot(self, parseSnapshot(getType(self), json));
       self.deviceId = deviceId;
     }),
 
