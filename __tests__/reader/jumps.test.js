@@ -81,3 +81,17 @@ test('the offer to return ends after four pages of reading', async () => {
 
   expect(reader.lastJump).toBeNull();
 });
+
+test('the offer to return ends when the stylus writes', async () => {
+  const {reader} = await openTestReader();
+  reader.goToPage(5);
+  reader.ink.toggleAnnotating();
+
+  reader.ink.handleInput({
+    phase: 'begin',
+    toolType: 'stylus',
+    samples: [{x: 500, y: 400, pressure: 0.5, t: 0}],
+  });
+
+  expect(reader.lastJump).toBeNull();
+});

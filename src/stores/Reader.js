@@ -115,6 +115,15 @@ export default types
         }
       },
 
+      /**
+       * A resting palm selects a word before the stylus lands, and would press
+       * the return button between two strokes.
+       */
+      handleStylusContact() {
+        self.selection.clear();
+        self.lastJump = null;
+      },
+
       toggleSidebar() {
         self.isSidebarOpen = !self.isSidebarOpen;
       },
@@ -137,11 +146,7 @@ export default types
         reaction(() => self.currentPageIndex, saveLastPage),
         reaction(() => self.currentPageIndex, self.expireJump),
         reaction(() => root.isAppActive, saveLastPage.flush),
-        // A palm that rests before the stylus lands is a long press.
-        reaction(
-          () => self.ink.isStylusDown,
-          () => self.selection.clear(),
-        ),
+        reaction(() => self.ink.isStylusDown, self.handleStylusContact),
       ];
       const pageIndex = target.pageIndex ?? self.document.lastPageIndex;
       self.viewport.showPage(clamp(pageIndex, 0, self.pageCount - 1));

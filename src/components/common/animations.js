@@ -1,7 +1,5 @@
-import {Easing, FadeIn} from 'react-native-reanimated';
+import {Easing} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS} from '../../theme/tokens';
-
-export const FADE_IN = FadeIn.duration(ANIMATION_DURATION_MS);
 
 /** The `withTiming` configuration of a movement that decelerates to its target. */
 export const EASE_OUT_TIMING = {

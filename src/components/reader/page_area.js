@@ -4,13 +4,12 @@ import {View} from 'react-native';
 import {useWindowClass} from '../common/use_window_class';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
-import FontNote from '../fonts/font_note';
 import InkInput from '../ink/ink_input';
 import InkOverlay from '../ink/ink_overlay';
 import SelectionControls from '../selection/selection_controls';
+import BottomControls from './bottom_controls';
 import DocumentStatus from './document_status';
 import PageScroller from './page_scroller';
-import PositionControls from './position_controls';
 import ScrollHandle from './scroll_handle';
 
 /** Returns the `onLayout` handler that keeps the viewport's size current. */
@@ -41,8 +40,7 @@ export default observer(function PageArea({reader}) {
             <PageScroller reader={reader} />
           </InkInput>
           <ScrollHandle reader={reader} />
-          <PositionControls reader={reader} />
-          <FontNote reader={reader} />
+          <BottomControls reader={reader} />
           <InkOverlay reader={reader} />
           <SelectionControls reader={reader} />
         </>

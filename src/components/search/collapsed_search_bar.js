@@ -1,10 +1,9 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Animated from 'react-native-reanimated';
 import {getFloatingStyle} from '../../theme/themes';
 import {RADIUS, TOUCH_TARGET_SIZE} from '../../theme/tokens';
-import {FADE_IN} from '../common/animations';
+import FadeInView from '../common/fade_in_view';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
 import Text from '../common/text';
@@ -19,9 +18,7 @@ export default observer(function CollapsedSearchBar({reader}) {
   const styles = useStyles();
   const {search, ink} = reader;
   return (
-    <Animated.View
-      entering={FADE_IN}
-      style={[styles.bar, ink.isAnnotating && styles.belowToolbar]}>
+    <FadeInView style={[styles.bar, ink.isAnnotating && styles.belowToolbar]}>
       <Touchable
         aria-label={t('search.expand')}
         style={styles.summary}
@@ -40,7 +37,7 @@ export default observer(function CollapsedSearchBar({reader}) {
         label={t('search.close')}
         onPress={search.close}
       />
-    </Animated.View>
+    </FadeInView>
   );
 });
 

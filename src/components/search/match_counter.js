@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {SearchStatus} from '../../stores/enums/search';
 import Text from '../common/text';
+import {useAnnouncement} from '../common/use_announcement';
 
 const STATUS_KEYS = {
   [SearchStatus.IDLE]: 'search.idle.title',
@@ -20,17 +21,18 @@ function getLabelKey({currentMatch, isTruncated, status}) {
 /** "3 of 17", or the status while there is no current match. */
 export default observer(function MatchCounter({search, style}) {
   const {t} = useTranslation();
+  const label = t(getLabelKey(search), {
+    index: search.currentIndex + 1,
+    total: search.matches.length,
+  });
+  useAnnouncement(search.status !== SearchStatus.SEARCHING && label);
   return (
     <Text
-      aria-live="polite"
       variant="captionLabel"
       color="secondaryText"
       numberOfLines={1}
       style={style}>
-      {t(getLabelKey(search), {
-        index: search.currentIndex + 1,
-        total: search.matches.length,
-      })}
+      {label}
     </Text>
   );
 });

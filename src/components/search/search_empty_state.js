@@ -3,10 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {SearchStatus} from '../../stores/enums/search';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
+import {useAnnouncement} from '../common/use_announcement';
 
 /** The panel's message before typing, without matches, or after a failure. */
 export default observer(function SearchEmptyState({search}) {
   const {t} = useTranslation();
+  useAnnouncement(
+    search.status === SearchStatus.COMPLETE && t('search.noMatches.title'),
+  );
   if (search.status === SearchStatus.IDLE) {
     return (
       <EmptyState
@@ -24,11 +28,7 @@ export default observer(function SearchEmptyState({search}) {
         icon="error"
         title={t('search.failed.title')}
         message={t('search.failed.hint')}>
-        <Button
-          variant="secondary"
-          title={t('common.retry')}
-          onPress={search.loadText}
-        />
+        <Button title={t('common.retry')} onPress={search.loadText} />
       </EmptyState>
     );
   }

@@ -1,11 +1,10 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import Animated from 'react-native-reanimated';
 import {SearchStatus} from '../../stores/enums/search';
 import {SEARCH_PANEL_WIDTH, SHADOW} from '../../theme/tokens';
 import {MAX_QUERY_LENGTH} from '../../utils/search/pattern';
-import {FADE_IN} from '../common/animations';
+import FadeInView from '../common/fade_in_view';
 import IconButton from '../common/icon_button';
 import SearchField from '../common/search_field';
 import {useBackAction} from '../common/use_back_action';
@@ -36,10 +35,9 @@ export default observer(function SearchPanel({reader, isDocked}) {
   const isSearching = search.status === SearchStatus.SEARCHING;
 
   return (
-    <Animated.View
+    <FadeInView
       testID="search-panel"
       aria-busy={isSearching}
-      entering={FADE_IN}
       style={[
         styles.panel,
         !isDocked && styles.overlaid,
@@ -76,7 +74,7 @@ export default observer(function SearchPanel({reader, isDocked}) {
           <SearchEmptyState search={search} />
         </ScrollView>
       )}
-    </Animated.View>
+    </FadeInView>
   );
 });
 
