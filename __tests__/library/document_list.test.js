@@ -92,3 +92,14 @@ test.each([
 ])('a window %i pt wide has %i columns', (width, columnCount) => {
   expect(getGridLayout(width).columnCount).toBe(columnCount);
 });
+
+test.each([
+  [320, 1],
+  [768, 2],
+  [1194, 3],
+])(
+  'with text at 200%%, a window %i pt wide has %i columns',
+  (width, columnCount) => {
+    expect(getGridLayout(width, 2).columnCount).toBe(columnCount);
+  },
+);

@@ -6,6 +6,9 @@ export const FONT_FAMILY = {
   bold: 'Pretendard-Bold',
 };
 
+// WCAG asks for 200%. Larger factors leave no room for the document.
+export const MAX_FONT_SCALE = 2;
+
 function createTextStyle(weight, fontSize, lineHeight) {
   return {fontFamily: FONT_FAMILY[weight], fontSize, lineHeight};
 }

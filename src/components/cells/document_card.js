@@ -1,9 +1,10 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SyncState} from '../../stores/enums/sync';
 import {TYPOGRAPHY} from '../../theme/typography';
 import MenuButton from '../common/menu_button';
 import Text from '../common/text';
+import {useFontScale} from '../common/use_font_scale';
 import {COVER_FRAME_ASPECT_RATIO} from '../library/cover_frame';
 import DocumentButton from '../library/document_button';
 import DocumentCover from '../library/document_cover';
@@ -18,7 +19,7 @@ const TITLE_LINE_COUNT = 2;
 export default observer(function DocumentCard({document, onOpenDialog}) {
   const labels = useDocumentLabels(document);
   const menu = useDocumentMenu(document, onOpenDialog);
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const minHeight = TITLE_LINE_COUNT * TYPOGRAPHY.label.lineHeight * fontScale;
   const hasSyncBadge = document.syncState !== SyncState.LOCAL_ONLY;
   return (

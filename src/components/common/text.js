@@ -1,9 +1,6 @@
 import {Text as NativeText} from 'react-native';
-import {TYPOGRAPHY} from '../../theme/typography';
+import {MAX_FONT_SCALE, TYPOGRAPHY} from '../../theme/typography';
 import {useTheme} from '../context/theme';
-
-// WCAG asks for 200%. Larger factors leave no room for the document.
-const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of TYPOGRAPHY, and `color` a key of the theme's colours. */
 export default function Text({

@@ -7,6 +7,7 @@ import DocumentCard from '../cells/document_card';
 import DocumentRow from '../cells/document_row';
 import DownloadCell from '../cells/download';
 import List from '../common/list';
+import {useFontScale} from '../common/use_font_scale';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
 
@@ -36,7 +37,8 @@ function useImportScrolling(items) {
 export default observer(function DocumentList({items, isGrid, onOpenDialog}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {columnCount, margin, gap} = getGridLayout(useWindowDimensions().width);
+  const {width} = useWindowDimensions();
+  const {columnCount, margin, gap} = getGridLayout(width, useFontScale());
   const listRef = useImportScrolling(items);
   const DocumentCell = isGrid ? DocumentCard : DocumentRow;
   const cellStyle = [

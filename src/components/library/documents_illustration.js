@@ -10,7 +10,7 @@ function Page({format, highlightedLineIndex, style, badgeStyle}) {
   return (
     <View style={[styles.page, style]}>
       <View style={[styles.badge, badgeStyle]}>
-        <FormatBadge format={format} />
+        <FormatBadge format={format} allowFontScaling={false} />
       </View>
       {LINE_WIDTHS.map((width, lineIndex) => (
         <View

@@ -13,6 +13,7 @@ import List from '../common/list';
 import Sheet from '../common/sheet';
 import Spinner from '../common/spinner';
 import Text from '../common/text';
+import {useFontScale} from '../common/use_font_scale';
 import {useVisibleIndex} from '../common/use_visible_index';
 
 const MIN_BODY_HEIGHT = 260;
@@ -20,10 +21,10 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.68;
 const LIST_PADDING = 16;
 
 /** Collapsed entries count too, so that the sheet keeps its height. */
-function getBodyHeight(entryCount, windowHeight) {
+function getBodyHeight(entryCount, windowHeight, fontScale) {
   const listHeight = entryCount * CONTENTS_ENTRY_HEIGHT + LIST_PADDING;
   return Math.min(
-    Math.max(listHeight, MIN_BODY_HEIGHT),
+    Math.max(listHeight, MIN_BODY_HEIGHT) * fontScale,
     Math.round(windowHeight * MAX_WINDOW_HEIGHT_RATIO),
   );
 }
@@ -66,11 +67,7 @@ const ContentsBody = observer(function ContentsBody({contents}) {
         isCompact
         icon="error"
         title={t('navigation.contents.failed')}>
-        <Button
-          variant="secondary"
-          title={t('common.retry')}
-          onPress={contents.open}
-        />
+        <Button title={t('common.retry')} onPress={contents.open} />
       </EmptyState>
     );
   }
@@ -99,7 +96,8 @@ export default observer(function ContentsSheet({payload}) {
   const {t} = useTranslation();
   const {contents} = payload.reader;
   const windowHeight = useWindowDimensions().height;
-  const height = getBodyHeight(contents.nodes?.length ?? 0, windowHeight);
+  const entryCount = contents.nodes?.length ?? 0;
+  const height = getBodyHeight(entryCount, windowHeight, useFontScale());
 
   useEffect(() => {
     contents.open();
