@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SheetManager} from 'react-native-actions-sheet';
 import {SheetId} from '../../stores/enums/sheets';
+import {ErrorCode} from '../../utils/errors';
 import {useDelayedFlag} from '../common/use_delayed_flag';
 import {useStores} from '../context/stores';
 import FileFailureDialog from '../files/file_failure_dialog';
@@ -33,9 +34,16 @@ export default observer(function ExportDialogs() {
       />
     );
   }
+  if (!failure) {
+    return null;
+  }
+  // The title of an unexpected error would not say what failed.
+  const isUnexpected = failure.errorCode === ErrorCode.UNEXPECTED;
   return (
-    failure && (
-      <FileFailureDialog {...failure} onClose={exporter.dismissFailure} />
-    )
+    <FileFailureDialog
+      {...failure}
+      title={isUnexpected ? t('library.export.failed') : null}
+      onClose={exporter.dismissFailure}
+    />
   );
 });

@@ -54,7 +54,7 @@ export function PageFailure({errorCode, onRetry, ...props}) {
           icon="alert"
           title={t('reader.pageFailed.title')}
           message={t(hintKeys)}>
-          <Button icon="refresh" title={t('common.retry')} onPress={onRetry} />
+          <Button title={t('common.retry')} onPress={onRetry} />
         </EmptyState>
       </VisibleArea>
     </View>
