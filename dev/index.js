@@ -7,6 +7,7 @@ import {createPreviewServices} from './create_preview_services';
 import {mountDriveControls} from './drive/drive_controls';
 import {claimFirstLaunch, importSamples} from './samples/import_samples';
 import {createBrowserSourceFile} from './sourceFile.fake';
+import {forwardWheelGestures} from './wheel_gestures';
 
 async function startPreview() {
   const parameters = new URLSearchParams(window.location.search);
@@ -18,6 +19,7 @@ async function startPreview() {
   });
   const {App, root} = createApp(services);
   forwardBrowserEvents(services);
+  forwardWheelGestures(root);
   mountDriveControls(services);
   registerRootComponent(App);
 

@@ -16,6 +16,17 @@
       #root {
         display: flex;
       }
+      /* Stands in for the launch screen while Metro builds the bundle. */
+      #root:empty::before {
+        content: 'Starting Galpi…';
+        margin: auto;
+        color: #5b6371;
+        font: 15px system-ui;
+      }
+      :focus-visible {
+        outline: 2px solid #e6630f;
+        outline-offset: 1px;
+      }
       /* Browser defaults that a tablet does not have. */
       body {
         overflow: hidden;
@@ -23,7 +34,7 @@
         word-break: keep-all;
         -webkit-font-smoothing: antialiased;
       }
-      input,
+      input:focus-visible,
       [tabindex='-1'] {
         outline: none;
       }
