@@ -102,6 +102,11 @@ async function openReport({app}) {
   await goToPage(app, PAGE_INDEX + 1);
 }
 
+async function openToolbar({app}) {
+  await openReport({app});
+  await startAnnotating(app);
+}
+
 async function annotateReport({app}) {
   await openReport({app});
   // In a narrow window, a toolbar at the top would cover these strokes.
@@ -163,17 +168,17 @@ captureState(
 );
 
 captureState('ink-toolbar-bottom', async ({app}) => {
-  await annotateReport({app});
+  await openToolbar({app});
   await app.updateSettings({toolbarEdge: 'bottom'});
 });
 
 captureState('ink-pen-sheet', async ({app}) => {
-  await annotateReport({app});
+  await openToolbar({app});
   await selectTool(app, 'pen');
 });
 
 captureState('ink-pencil-sheet', async ({app}) => {
-  await annotateReport({app});
+  await openToolbar({app});
   await selectTool(app, 'pencil');
   await selectTool(app, 'pencil');
 });
@@ -181,7 +186,7 @@ captureState('ink-pencil-sheet', async ({app}) => {
 captureState(
   'ink-highlighter-sheet',
   async ({app}) => {
-    await annotateReport({app});
+    await openToolbar({app});
     await selectTool(app, 'highlighter');
     await selectTool(app, 'highlighter');
   },
@@ -189,7 +194,7 @@ captureState(
 );
 
 captureState('ink-save-failed', async ({app}) => {
-  await annotateReport({app});
+  await openToolbar({app});
   await failAnnotationWrites(app);
   await writeNote(app, 0.8, 0.3);
   await app.getText('ink.saveFailed.title').waitFor();
