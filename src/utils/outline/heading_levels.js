@@ -74,12 +74,6 @@ function isInSection(heading, parent) {
   if (isOutsideBody(heading)) {
     return false;
   }
-  if (isStandardTitle(parent)) {
-    return (
-      getEffectiveSize(heading) < getEffectiveSize(parent) &&
-      !isDivision(heading)
-    );
-  }
   return isLabel(parent) || isSubordinate(heading, parent);
 }
 

@@ -38,7 +38,6 @@ function isTitleOfMarker(line, markerLine) {
     isLoneMarker(markerLine) &&
     !parseMarker(line.text) &&
     isTitleText(line) &&
-    markerLine.rect.x < line.rect.x + line.rect.w &&
     markerLine.fontSize < line.fontSize * MAX_MARKER_SIZE_RATIO
   );
 }
