@@ -11,6 +11,7 @@ import {createFakeNetworkMonitor} from './networkMonitor.fake';
 import {createFakePdfRasterizer} from './pdfRasterizer.fake';
 import {createFakeScreenReader} from './screenReader.fake';
 import {openIndexedDbFileStore} from './storage/indexed_db_file_store';
+import {createTemporaryFileStore} from './storage/temporary_file_store';
 import FakeStylusInput from './stylusInput.fake';
 import {fakeToast} from './toast.fake';
 import {createFakeZipArchive} from './zipArchive.fake';
@@ -19,10 +20,17 @@ async function openFileSystem(databaseName) {
   return createFakeFileSystem(await openIndexedDbFileStore(databaseName));
 }
 
+/** The device "temporary" is for tests that import thousands of files. */
+function openDeviceFileSystem(deviceName) {
+  return deviceName === 'temporary'
+    ? createFakeFileSystem(createTemporaryFileStore())
+    : openFileSystem(`galpi-device-${deviceName}`);
+}
+
 /** Each `deviceName` has its own storage. All of them share one cloud drive. */
 export async function createPreviewServices({deviceName, languageCode}) {
   const [fileSystem, driveFileSystem] = await Promise.all([
-    openFileSystem(`galpi-device-${deviceName}`),
+    openDeviceFileSystem(deviceName),
     openFileSystem('galpi-drive'),
   ]);
   const networkMonitor = createFakeNetworkMonitor();
