@@ -2,12 +2,13 @@ import {startActiveTimeout} from '../utils/engine/active_timeout';
 import {READY_MESSAGE, decodeChunk} from '../utils/engine/protocol';
 import {AppError, ErrorCode, createCancellation} from '../utils/errors';
 import {REQUEST_TIMEOUT_MS} from '../utils/limits';
+import {SECOND_MS} from '../utils/units';
 
 // A cancelled parse gets this long to finish, because a restart takes longer.
 export const CANCELLATION_GRACE_MS = 300;
 
 // The first start after an update also unpacks the engine, which takes seconds.
-const START_TIMEOUT_MS = 30 * 1000;
+const START_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
  * The bridge to one instance of the engine's host, from its mount until it

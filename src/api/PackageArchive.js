@@ -1,3 +1,4 @@
+import {createFormatError} from '../utils/errors';
 import {
   createExportFileName,
   getTitleFromFileName,
@@ -18,7 +19,6 @@ import {
   getManifestExtras,
   parseManifest,
 } from '../utils/package/manifest';
-import {createFormatError} from '../utils/package/validation';
 import {withStagingDirectory} from './staging_directory';
 
 const {MANIFEST, ANNOTATIONS, ORIGINAL} = PackagePart;

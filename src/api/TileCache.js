@@ -1,7 +1,6 @@
 import noop from 'lodash/noop';
+import {MEGABYTE} from '../utils/units';
 import CacheDirectory from './CacheDirectory';
-
-const MEGABYTE = 1024 * 1024;
 
 /**
  * Images hold about 600 pages at a tablet's resolution. Data holds the covers

@@ -1,8 +1,9 @@
 import {AppError, ErrorCode} from '../utils/errors';
+import {DAY_MS} from '../utils/units';
 
 // On Android the receiving app reads a shared file after the share sheet has
 // closed. A mail draft can do so hours later.
-const SHARED_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const SHARED_FILE_LIFETIME_MS = DAY_MS;
 
 /** Removes the staged copies that no other app still reads. */
 export async function removeExpiredExports({fileSystem, paths}) {

@@ -1,4 +1,4 @@
-import {AppError, ErrorCode} from '../utils/errors';
+import {createFormatError} from '../utils/errors';
 
 // The second length allows for padding or HTML that a web server appended.
 const TAIL_LENGTHS = [1024, 512 * 1024];
@@ -23,8 +23,5 @@ export async function assertPdfIsComplete(fileSystem, path) {
       return;
     }
   }
-  throw new AppError(
-    ErrorCode.FILE_UNREADABLE,
-    `path ${path} does not end with a PDF trailer`,
-  );
+  throw createFormatError(`path ${path} does not end with a PDF trailer`);
 }

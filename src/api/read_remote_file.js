@@ -1,10 +1,11 @@
 import {ErrorCode, recoverFromError} from '../utils/errors';
-import {assertFields} from '../utils/package/validation';
 import {isPackage} from '../utils/sync/drive_entries';
 import {parseTombstone} from '../utils/sync/tombstone';
+import {MEGABYTE} from '../utils/units';
+import {assertFields} from '../utils/validation';
 
 // A tombstone has one counter for each tablet.
-const MAX_TOMBSTONE_SIZE_BYTES = 1024 * 1024;
+const MAX_TOMBSTONE_SIZE_BYTES = MEGABYTE;
 
 async function readTombstone({environment: {fileSystem}}, entry, path) {
   assertFields('tombstone', await fileSystem.getFileInfo(path), {

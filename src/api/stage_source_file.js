@@ -1,12 +1,12 @@
 import sumBy from 'lodash/sumBy';
-import {AppError, ErrorCode, rejectOnAbort} from '../utils/errors';
+import {ErrorCode, rejectOnAbort} from '../utils/errors';
 import {detectFileType, HEADER_SIZE_BYTES} from '../utils/files/file_signature';
 import {
   DocumentFormat,
   getOriginalPath,
   PACKAGE_EXTENSION,
 } from '../utils/files/formats';
-import {MAX_FILE_SIZE_BYTES} from '../utils/limits';
+import {assertWithinLimit, MAX_FILE_SIZE_BYTES} from '../utils/limits';
 import {isPackageListing, PackagePart} from '../utils/package/entries';
 
 const MAX_PACKAGE_SIZE_BYTES = sumBy(
@@ -25,12 +25,12 @@ const MAX_PACKAGE_SIZE_BYTES = sumBy(
  */
 
 function assertFileSize(sizeBytes, maxSizeBytes) {
-  if (sizeBytes > maxSizeBytes) {
-    throw new AppError(
-      ErrorCode.FILE_TOO_LARGE,
-      `sizeBytes ${sizeBytes} exceeds the limit of ${maxSizeBytes}`,
-    );
-  }
+  assertWithinLimit(
+    'sizeBytes',
+    sizeBytes,
+    maxSizeBytes,
+    ErrorCode.FILE_TOO_LARGE,
+  );
 }
 
 async function detectFormat({fileSystem, zipArchive}, path) {

@@ -1,11 +1,12 @@
 import {SHA256} from 'crypto-es';
 import sortBy from 'lodash/sortBy';
+import {DAY_MS} from '../utils/units';
 
 // The cloud-drive module writes an upload under this prefix on Android.
 const TEMPORARY_NAME_PREFIX = 'galpi-upload-';
 
 // Longer than any upload that another tablet may still be writing.
-const ABANDONED_UPLOAD_AGE_MS = 24 * 60 * 60 * 1000;
+const ABANDONED_UPLOAD_AGE_MS = DAY_MS;
 
 const SUFFIX_LENGTH = 8;
 

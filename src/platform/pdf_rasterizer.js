@@ -1,6 +1,6 @@
 import {requireNativeModule} from 'expo';
 import {Platform} from 'react-native';
-import {AppError, ErrorCode} from '../utils/errors';
+import {createFormatError, ErrorCode} from '../utils/errors';
 import {rethrowAs, toAppError} from './native_errors';
 import {rethrowWriteErrorAs} from './write_errors';
 
@@ -17,8 +17,7 @@ async function getPageSizes(handle) {
   const pageSizes = await NativeRenderer.getPageSizes(handle);
   const fallbackSize = pageSizes.find(hasArea);
   if (!fallbackSize) {
-    throw new AppError(
-      ErrorCode.FILE_UNREADABLE,
+    throw createFormatError(
       `No page is readable: pageCount is ${pageSizes.length}`,
     );
   }

@@ -1,12 +1,13 @@
 import {getFSInfo} from '@dr.pogodin/react-native-fs';
 import {ErrorCode} from '../utils/errors';
+import {MEGABYTE} from '../utils/units';
 import {toAppError} from './native_errors';
 
 const IOS_OUT_OF_SPACE_CODE = 'NSCocoaErrorDomain:640';
 
 // More than any file that the app writes in one call. iOS discards such a file
 // when the write fails, so the free space afterwards is not zero.
-const LOW_FREE_SPACE_BYTES = 32 * 1024 * 1024;
+const LOW_FREE_SPACE_BYTES = 32 * MEGABYTE;
 
 export function isOutOfSpaceError({code, message}) {
   return code === IOS_OUT_OF_SPACE_CODE || /ENOSPC|No space left/.test(message);

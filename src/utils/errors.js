@@ -45,6 +45,10 @@ export function recoverFromError(code, getFallback) {
   };
 }
 
+export function createFormatError(message) {
+  return new AppError(ErrorCode.FILE_UNREADABLE, message);
+}
+
 export function createCancellation() {
   return new AppError(ErrorCode.CANCELLED, 'The operation was cancelled');
 }

@@ -1,6 +1,5 @@
 import {AppError, ErrorCode} from './errors';
-
-const MEGABYTE = 1024 * 1024;
+import {MEGABYTE, MINUTE_MS} from './units';
 
 export const MAX_FILE_SIZE_BYTES = 200 * MEGABYTE;
 
@@ -26,16 +25,21 @@ export const MAX_OUTLINE_ENTRY_COUNT = 20000;
 export const MAX_IMAGE_PIXEL_COUNT = 4096 * 4096;
 
 /** The slowest known real document takes three minutes on a desktop. */
-export const PARSE_TIMEOUT_MS = 15 * 60 * 1000;
+export const PARSE_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** Any other engine request. The slowest pages take a few seconds. */
-export const REQUEST_TIMEOUT_MS = 60 * 1000;
+export const REQUEST_TIMEOUT_MS = MINUTE_MS;
 
-/** Throws DOCUMENT_TOO_COMPLEX when `value` exceeds `limit`. */
-export function assertWithinLimit(name, value, limit) {
+/** Throws `errorCode` when `value` exceeds `limit`. */
+export function assertWithinLimit(
+  name,
+  value,
+  limit,
+  errorCode = ErrorCode.DOCUMENT_TOO_COMPLEX,
+) {
   if (value > limit) {
     throw new AppError(
-      ErrorCode.DOCUMENT_TOO_COMPLEX,
+      errorCode,
       `${name} ${value} exceeds the limit of ${limit}`,
     );
   }

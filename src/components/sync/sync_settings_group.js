@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SyncStatus} from '../../stores/enums/sync';
+import {SECOND_MS} from '../../utils/units';
 import Spinner from '../common/spinner';
 import {useEnvironment, useStores} from '../context/stores';
 import SettingsGroup from '../settings/settings_group';
@@ -10,7 +11,7 @@ import SwitchRow from '../settings/switch_row';
 import {formatSyncStatus} from './sync_messages';
 
 // The status line counts whole minutes.
-const CLOCK_INTERVAL_MS = 15 * 1000;
+const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 
 const FAILURE_STATUSES = [
   SyncStatus.UNAVAILABLE,

@@ -1,4 +1,4 @@
-import {createFormatError} from '../../utils/package/validation';
+import {createFormatError} from '../../utils/errors';
 import {isMainPackage} from '../../utils/sync/drive_entries';
 import {SyncAction, planSyncAction} from '../../utils/sync/plan_sync_action';
 import {

@@ -1,4 +1,4 @@
-import {AppError, ErrorCode} from '../errors';
+import {createFormatError} from '../errors';
 import {
   MAX_PAGE_COUNT,
   MAX_PAGE_DIMENSION_POINTS,
@@ -8,14 +8,13 @@ import {
 
 export function validatePageSizes(pageSizes) {
   if (pageSizes.length === 0) {
-    throw new AppError(ErrorCode.FILE_UNREADABLE, 'pageCount is 0');
+    throw createFormatError('pageCount is 0');
   }
   assertWithinLimit('pageCount', pageSizes.length, MAX_PAGE_COUNT);
   pageSizes.forEach(({width, height}, pageIndex) => {
     // The negated comparison also rejects NaN.
     if (!(Math.min(width, height) >= MIN_PAGE_DIMENSION_POINTS)) {
-      throw new AppError(
-        ErrorCode.FILE_UNREADABLE,
+      throw createFormatError(
         `pageIndex ${pageIndex} has the invalid size ${width} x ${height}`,
       );
     }

@@ -1,4 +1,5 @@
 import {DOCUMENT_FORMATS, getOriginalPath} from '../files/formats';
+import {isDateTime, isString} from '../validation';
 
 const TEXT_FIELDS = ['id', 'title', 'fileUri', 'contentHash', 'importedAt'];
 
@@ -39,13 +40,9 @@ export function createDocumentRecord({
   };
 }
 
-function isDateTime(value) {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
-
 function isValidRecord(record) {
   return (
-    TEXT_FIELDS.every(field => typeof record[field] === 'string') &&
+    TEXT_FIELDS.every(field => isString(record[field])) &&
     DOCUMENT_FORMATS.includes(record.format) &&
     Number.isInteger(record.pageCount) &&
     Number.isInteger(record.lastPageIndex) &&

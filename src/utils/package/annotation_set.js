@@ -1,8 +1,10 @@
-import {PackagePart} from './entries';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import {createFormatError} from '../errors';
+import {DRAWING_TOOLS} from '../ink/tools';
 import {
   allowMissing,
   assertFields,
-  createFormatError,
   isDateTime,
   isNonEmptyString,
   isNonNegativeInteger,
@@ -10,7 +12,8 @@ import {
   isString,
   isVersionVector,
   parseJson,
-} from './validation';
+} from '../validation';
+import {PackagePart} from './entries';
 
 // In page points. Far above the widest tool, and about the width of A4.
 const MAX_STROKE_WIDTH = 600;
@@ -34,7 +37,7 @@ const STROKE_RULES = {
   documentId: isNonEmptyString,
   // A page beyond pageCount is valid: another engine can paginate differently.
   pageIndex: isNonNegativeInteger,
-  tool: value => ['pen', 'pencil', 'highlighter'].includes(value),
+  tool: value => DRAWING_TOOLS.includes(value),
   color: value => isString(value) && /^#([0-9a-f]{3}){1,2}$/i.test(value),
   width: value =>
     typeof value === 'number' && value > 0 && value <= MAX_STROKE_WIDTH,
@@ -88,7 +91,7 @@ export function parseAnnotationSet(text) {
     ...annotationSet,
     revision: Math.min(revision, MAX_REVISION),
     versionVector: versionVector ?? {[deviceId]: revision},
-    bookmarks: [...new Set(bookmarks)].sort((first, second) => first - second),
+    bookmarks: sortBy(uniq(bookmarks)),
     engineVersion: annotationSet.engineVersion ?? null,
     pageTextHashes: annotationSet.pageTextHashes ?? {},
   };

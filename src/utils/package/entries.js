@@ -1,8 +1,6 @@
-import {AppError, ErrorCode} from '../errors';
-import {MAX_FILE_SIZE_BYTES} from '../limits';
-import {createFormatError} from './validation';
-
-const MEGABYTE = 1024 * 1024;
+import {createFormatError, ErrorCode} from '../errors';
+import {assertWithinLimit, MAX_FILE_SIZE_BYTES} from '../limits';
+import {MEGABYTE} from '../units';
 
 /** The three parts of a package, with the error for exceeding each limit. */
 export const PackagePart = Object.freeze({
@@ -66,12 +64,7 @@ function findOnlyEntry(entries, part, isPartPath) {
 }
 
 export function assertPartSize({name, maxSizeBytes, errorCode}, sizeBytes) {
-  if (sizeBytes > maxSizeBytes) {
-    throw new AppError(
-      errorCode,
-      `${name} has sizeBytes ${sizeBytes}: the limit is ${maxSizeBytes}`,
-    );
-  }
+  assertWithinLimit(`${name} sizeBytes`, sizeBytes, maxSizeBytes, errorCode);
 }
 
 /** Tells the listing of a .hopa from that of a .hwpx, which is a zip as well. */

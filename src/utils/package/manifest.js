@@ -2,7 +2,6 @@ import pickBy from 'lodash/pickBy';
 import {AppError, ErrorCode} from '../errors';
 import {DOCUMENT_FORMATS} from '../files/formats';
 import {MAX_PAGE_COUNT} from '../limits';
-import {PackagePart} from './entries';
 import {
   allowMissing,
   assertFields,
@@ -10,7 +9,8 @@ import {
   isNonEmptyString,
   isString,
   parseJson,
-} from './validation';
+} from '../validation';
+import {PackagePart} from './entries';
 
 const FORMAT_VERSION = 1;
 

@@ -1,6 +1,7 @@
 import {DocumentFormat} from '../files/formats';
+import {MEGABYTE} from '../units';
 
-const MAX_PREFETCH_PDF_SIZE_BYTES = 16 * 1024 * 1024;
+const MAX_PREFETCH_PDF_SIZE_BYTES = 16 * MEGABYTE;
 
 /**
  * The platform draws a PDF, so reading its text makes the engine load the file

@@ -1,9 +1,9 @@
-const MINUTE_MS = 60 * 1000;
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../units';
 
 // From the largest unit to the smallest.
 const UNIT_DURATIONS_MS = [
-  ['days', 24 * 60 * MINUTE_MS],
-  ['hours', 60 * MINUTE_MS],
+  ['days', DAY_MS],
+  ['hours', HOUR_MS],
   ['minutes', MINUTE_MS],
 ];
 

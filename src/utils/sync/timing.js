@@ -1,5 +1,4 @@
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
+import {MINUTE_MS, SECOND_MS} from '../units';
 
 /** Drives send no change events. An idle run costs one listing. */
 export const POLL_INTERVAL_MS = 30 * SECOND_MS;

@@ -1,4 +1,4 @@
-import {assertFields, isVersionVector, parseJson} from '../package/validation';
+import {assertFields, isVersionVector, parseJson} from '../validation';
 import {coversVector} from './version_vector';
 
 export function serializeTombstone(documentId, versionVector) {

@@ -1,14 +1,10 @@
-import {AppError, ErrorCode} from '../errors';
+import {createFormatError} from './errors';
 
 const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 
 // Keeps the error message short when the invalid value is a whole array.
 const MAX_QUOTED_VALUE_LENGTH = 80;
-
-export function createFormatError(message) {
-  return new AppError(ErrorCode.FILE_UNREADABLE, message);
-}
 
 export function isObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
