@@ -1,6 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {ThemeContext} from '../../src/components/context/theme';
-import TextOverlay from '../../src/components/search/text_overlay';
+import TextOverlay from '../../src/components/reader/text_overlay';
 import {THEMES} from '../../src/theme/themes';
 
 const PAGE_SIZE = {width: 1000, height: 1000};

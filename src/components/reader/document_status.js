@@ -1,42 +1,25 @@
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {ReaderStatus} from '../../stores/enums/reader_status';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
+import LoadingState from '../common/loading_state';
 import PasswordDialog from '../common/password_dialog';
-import Spinner from '../common/spinner';
-import Text from '../common/text';
+import {useDelayedFlag} from '../common/use_delayed_flag';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
 
 /** A cached document opens sooner, and a spinner would only flicker. */
 const SPINNER_DELAY_MS = 300;
 
-function Opening() {
+function OpeningState() {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const [isVisible, setVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return (
-    isVisible && (
-      <View style={styles.opening}>
-        <Spinner size="large" label={t('reader.opening')} />
-        <Text aria-hidden color="secondaryText">
-          {t('reader.opening')}
-        </Text>
-      </View>
-    )
-  );
+  const isVisible = useDelayedFlag(true, SPINNER_DELAY_MS);
+  return isVisible && <LoadingState message={t('reader.opening')} />;
 }
 
-function Failure({errorCode, onRetry, onClose}) {
+function FailureState({errorCode, onRetry, onClose}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -74,19 +57,18 @@ export default observer(function DocumentStatus({reader}) {
       );
     case ReaderStatus.FAILED:
       return (
-        <Failure
+        <FailureState
           errorCode={reader.errorCode}
           onRetry={reader.retryOpen}
           onClose={closeReader}
         />
       );
     default:
-      return <Opening />;
+      return <OpeningState />;
   }
 });
 
 const useStyles = createThemedStyles(({colors}) => ({
-  opening: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16},
   failure: {backgroundColor: colors.background},
   content: {flexGrow: 1},
 }));

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {getRectFrame} from '../../utils/geometry/page_coordinates';
 import {getTextLines} from '../../utils/text/geometry';
 import {useEnvironment} from '../context/stores';
-import {useTextLayer} from '../search/use_text_layer';
+import {useTextLayer} from './use_text_layer';
 
 /** The page's heading has no text under it, so it takes the top margin. */
 const HEADING_RECT = {x: 0, y: 0, w: 1, h: 0.03};

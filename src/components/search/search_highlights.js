@@ -2,8 +2,8 @@ import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {getMatchRange} from '../../utils/search/matcher';
 import {getRangeRects} from '../../utils/text/geometry';
-import TextOverlay from './text_overlay';
-import {useTextLayer} from './use_text_layer';
+import TextOverlay from '../reader/text_overlay';
+import {useTextLayer} from '../reader/use_text_layer';
 
 const MATCH_COLOR = '#FFE94D';
 const CURRENT_MATCH_COLOR = '#FF9632';

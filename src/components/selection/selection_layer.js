@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {getHandles, KNOB_RADIUS} from '../../utils/text/selection_layout';
-import TextOverlay from '../search/text_overlay';
+import TextOverlay from '../reader/text_overlay';
 
 // Blue, as on both platforms: the accent would look like a search match.
 const SELECTION_COLOR = '#B4D5FF';

@@ -1,27 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BAR_HEIGHT, TOUCH_TARGET_SIZE} from '../../theme/tokens';
-import IconButton from '../common/icon_button';
 import Screen from '../common/screen';
 import Text from '../common/text';
 import {createThemedStyles} from '../context/theme';
+import BackButton from '../header/back_button';
 
 /** A bar with Back and the title, over one scrolling column of groups. */
 export default function SettingsPage({title, children}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <Screen>
       <View style={[styles.bar, {marginTop: insets.top}]}>
-        <IconButton
-          icon="back"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
+        <BackButton onPress={navigation.goBack} />
         <Text
           role="heading"
           variant="bar"

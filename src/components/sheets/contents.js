@@ -10,9 +10,8 @@ import ContentsEntryCell, {
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 import List from '../common/list';
+import LoadingState from '../common/loading_state';
 import Sheet from '../common/sheet';
-import Spinner from '../common/spinner';
-import Text from '../common/text';
 import {useFontScale} from '../common/use_font_scale';
 import {useVisibleIndex} from '../common/use_visible_index';
 
@@ -72,12 +71,7 @@ const ContentsBody = observer(function ContentsBody({contents}) {
     );
   }
   if (!contents.nodes) {
-    return (
-      <View style={styles.loading}>
-        <Spinner size="large" label={t('navigation.contents.loading')} />
-        <Text color="secondaryText">{t('navigation.contents.loading')}</Text>
-      </View>
-    );
+    return <LoadingState message={t('navigation.contents.loading')} />;
   }
   if (contents.nodes.length === 0) {
     return (
@@ -115,5 +109,4 @@ export default observer(function ContentsSheet({payload}) {
 
 const styles = StyleSheet.create({
   list: {paddingBottom: LIST_PADDING},
-  loading: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16},
 });

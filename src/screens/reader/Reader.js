@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Screen from '../../components/common/screen';
+import TopBar from '../../components/header/top_bar';
 import PageArea from '../../components/reader/page_area';
-import TopBar from '../../components/reader/top_bar';
 import SearchPanel from '../../components/search/search_panel';
 import ThumbnailSidebar from '../../components/thumbnails/thumbnail_sidebar';
 import {getPanelDocking} from '../../utils/layout/panels';

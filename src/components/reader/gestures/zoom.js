@@ -1,7 +1,6 @@
 import {Gesture} from 'react-native-gesture-handler';
-import {Easing, withTiming} from 'react-native-reanimated';
+import {withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {ANIMATION_DURATION_MS} from '../../../theme/tokens';
 import {
   createAnchoredCamera,
   getLayoutPoint,
@@ -11,15 +10,11 @@ import {
   isZoomIntended,
   snapZoom,
 } from '../../../utils/layout/zoom';
+import {EASE_OUT_TIMING} from '../../common/animations';
 import {OffsetSource} from '../camera_controller';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_MAX_DISTANCE = 36;
-
-const ZOOM_TIMING = {
-  duration: ANIMATION_DURATION_MS,
-  easing: Easing.out(Easing.cubic),
-};
 
 function getZoom(camera) {
   'worklet';
@@ -101,10 +96,10 @@ export function createDoubleTap(camera, onZoomEnd) {
         camera.bounds.get(),
       );
       camera.offsetSource.set(OffsetSource.ZOOM);
-      camera.offsetX.set(withTiming(target.x, ZOOM_TIMING));
-      camera.offsetY.set(withTiming(target.y, ZOOM_TIMING));
+      camera.offsetX.set(withTiming(target.x, EASE_OUT_TIMING));
+      camera.offsetY.set(withTiming(target.y, EASE_OUT_TIMING));
       camera.contentWidth.set(
-        withTiming(target.contentWidth, ZOOM_TIMING, isFinished => {
+        withTiming(target.contentWidth, EASE_OUT_TIMING, isFinished => {
           if (isFinished) {
             commitZoom(camera, onZoomEnd, target);
           }

@@ -6,13 +6,13 @@ import Text from '../common/text';
 import {useWindowClass} from '../common/use_window_class';
 import {useStores} from '../context/stores';
 import {createThemedStyles} from '../context/theme';
-import AnnotateButton from '../header/annotate_button';
-import BackButton from '../header/back_button';
-import ContentsButton from '../header/contents_button';
-import OverflowButton from '../header/overflow_button';
-import SearchButton from '../header/search_button';
-import ThemeButton from '../header/theme_button';
-import ThumbnailsButton from '../header/thumbnails_button';
+import AnnotateButton from './annotate_button';
+import BackButton from './back_button';
+import ContentsButton from './contents_button';
+import OverflowButton from './overflow_button';
+import SearchButton from './search_button';
+import ThemeButton from './theme_button';
+import ThumbnailsButton from './thumbnails_button';
 
 export default observer(function TopBar({reader}) {
   const styles = useStyles();
