@@ -36,6 +36,28 @@ test('a stroke beyond the last page does not count as an annotated page', async 
   );
 });
 
+test('the progress rises with each page', async () => {
+  const tablet = await launchAnnotatedTablet();
+  const percentages = [];
+  tablet.engineMethods.addExportPage.mockImplementation(() => {
+    percentages.push(Math.round(tablet.root.exporter.task.progress * 100));
+  });
+
+  await exportPdf(tablet);
+
+  expect(percentages).toEqual([0, 30, 60]);
+});
+
+test('a large PDF is written one chunk at a time', async () => {
+  const tablet = await launchAnnotatedTablet();
+  const appendBase64 = jest.spyOn(tablet.services.fileSystem, 'appendBase64');
+  tablet.engineMethods.saveExport = () => 3;
+
+  await exportPdf(tablet);
+
+  expect(appendBase64).toHaveBeenCalledTimes(3);
+});
+
 test('Cancel stops before the next page', async () => {
   const tablet = await launchAnnotatedTablet();
   tablet.engineMethods.addExportPage.mockImplementation(

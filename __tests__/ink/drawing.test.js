@@ -25,6 +25,17 @@ test('a tap leaves a dot with the highest pressure of the tap', async () => {
   ]);
 });
 
+test('a stroke names its document, page and time of creation', async () => {
+  const {documentId, stylus, getStrokes} = await startAnnotating();
+  jest.setSystemTime(new Date('2027-01-08T09:00Z'));
+
+  stylus.draw([200, 200]);
+
+  expect(getStrokes()).toMatchObject([
+    {documentId, pageIndex: 0, createdAt: '2027-01-08T09:00:00.000Z'},
+  ]);
+});
+
 test.each([0.5, 1, 4])(
   'points are normalized to the page at zoom %d',
   async zoom => {

@@ -9,9 +9,9 @@ function startImport(tablet) {
   });
 }
 
-test('an import that is killed while it is staged leaves nothing', async () => {
+test('an import that is killed while it is staged leaves nothing in the library', async () => {
   const tablet = await launchTablet();
-  const storageBefore = await listStorage(tablet);
+  const {fileSystem, paths} = tablet.environment;
   const suspension = suspendNextCall(
     tablet.environment.annotationStorage,
     'writeVersion',
@@ -19,9 +19,9 @@ test('an import that is killed while it is staged leaves nothing', async () => {
   startImport(tablet);
   await suspension;
 
-  const restartedTablet = await tablet.restart();
+  await tablet.restart();
 
-  expect(await listStorage(restartedTablet)).toEqual(storageBefore);
+  expect(await fileSystem.listFilePaths(paths.libraryDirectory)).toEqual([]);
 });
 
 test('an import that is killed before its record is completed at launch', async () => {

@@ -7,6 +7,7 @@ import {
   importPackage,
   readPackageJson,
 } from '../support/packages';
+import {hashBytes} from '../support/services';
 import {drawStroke} from '../support/strokes';
 import {launchTablet} from '../support/tablet';
 
@@ -150,6 +151,24 @@ test('an exported package holds the manifest, the annotations and the unchanged 
     'original/report.hwp',
   ]);
   expect([...entries['original/report.hwp']]).toEqual([...ORIGINAL_BYTES]);
+});
+
+test('an exported manifest has every required field', async () => {
+  jest.setSystemTime(new Date('2027-01-08T09:00Z'));
+  const tablet = await launchTablet();
+  const {documentId} = await importPackage(tablet, zipSync(ENTRIES));
+
+  const bytes = await exportPackage(tablet, documentId);
+
+  expect(readPackageJson(bytes, 'manifest.json')).toMatchObject({
+    formatVersion: 1,
+    documentId,
+    title: '보고서',
+    format: 'hwp',
+    originalFileName: 'report.hwp',
+    contentHash: hashBytes(ORIGINAL_BYTES),
+    exportedAt: '2027-01-08T09:00:00.000Z',
+  });
 });
 
 test.each([

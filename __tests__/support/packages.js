@@ -11,7 +11,7 @@ export const ORIGINAL_BYTES = createFakeDocumentBytes({
   pages: ['Page 1', 'Page 2'],
 });
 
-export function encodeJson(value) {
+function encodeJson(value) {
   return strToU8(JSON.stringify(value));
 }
 

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import {launchTablet} from './tablet';
 
-export const PORTRAIT_SIZE = {width: 600, height: 900};
+const PORTRAIT_SIZE = {width: 600, height: 900};
 export const SLIDE_SIZE = {width: 800, height: 200};
 
 export function createPages(pageCount, pageSize = PORTRAIT_SIZE) {

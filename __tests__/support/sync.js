@@ -3,16 +3,6 @@ import {createMemoryFileSystem, createTestServices} from './services';
 import {drawStroke} from './strokes';
 import {launchTablet} from './tablet';
 
-/** Stops sync's timers from firing, so that a test decides when each tablet syncs. */
-export function installFakeClock() {
-  beforeEach(() =>
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    }),
-  );
-  afterEach(() => jest.useRealTimers());
-}
-
 export async function launchSyncedTablet(driveFileSystem) {
   const tablet = await launchTablet(createTestServices({driveFileSystem}));
   await tablet.root.settings.update({syncEnabled: true});

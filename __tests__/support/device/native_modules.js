@@ -56,7 +56,7 @@ export const nativeShare = {
   open: jest.fn(),
 };
 
-export const nativeNetInfo = {
+const nativeNetInfo = {
   ...EVENT_EMITTER,
   configure: () => {},
   getCurrentState: async () => ({type: 'wifi', isConnected: true}),
