@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorCode} from '../../utils/errors';
+import {formatError} from '../common/format_error';
 
 /** Runs a dialog's action. Success closes it, and a failure keeps it open. */
 export function useDialogAction(action, onClose) {
@@ -19,8 +20,6 @@ export function useDialogAction(action, onClose) {
     }
   }
 
-  const errorMessage =
-    errorCode &&
-    `${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.hint`)}`;
+  const errorMessage = errorCode && formatError(t, errorCode);
   return {runAction, isRunning, errorMessage};
 }

@@ -7,6 +7,7 @@ import {ConflictChoice} from '../../utils/sync/conflict_resolution';
 import Button from '../common/button';
 import Dialog from '../common/dialog';
 import ErrorText from '../common/error_text';
+import {formatError} from '../common/format_error';
 import {useStores} from '../context/stores';
 import ConflictVersion from './conflict_version';
 import {usePreviewSource} from './use_preview_source';
@@ -93,10 +94,7 @@ export default observer(function ConflictDialog() {
           accessibilityHint={t('sync.conflict.keepBothHint')}
         />
         {errorCode && (
-          <ErrorText
-            message={`${t(`errors.${errorCode}.title`)}\n${t(`errors.${errorCode}.hint`)}`}
-            style={styles.error}
-          />
+          <ErrorText message={formatError(t, errorCode)} style={styles.error} />
         )}
         <Button
           title={t('sync.conflict.postpone')}
