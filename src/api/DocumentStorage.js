@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import {getOriginalPath} from '../utils/files/formats';
 import {parseDocumentRecord} from '../utils/library/document_record';
+import {readPrefixedEntries} from './read_prefixed_entries';
 import {withStagingDirectory} from './staging_directory';
 
 const KEY_PREFIX = 'document/';
@@ -24,12 +25,12 @@ export default class DocumentStorage {
   /** @returns {Promise<{records: object[], restoredRecords: object[]}>} */
   async loadRecords() {
     const {keyValueStore} = this.environment;
-    const allKeys = await keyValueStore.getAllKeys();
-    const keys = allKeys.filter(key => key.startsWith(KEY_PREFIX));
+    const entries = await readPrefixedEntries(keyValueStore, KEY_PREFIX);
     const records = [];
     // Without any record, the whole key-value store may have been lost.
-    const unlistedIds = keys.length === 0 ? await this.#listDirectoryIds() : [];
-    for (const [key, json] of await keyValueStore.multiGet(keys)) {
+    const unlistedIds =
+      entries.length === 0 ? await this.#listDirectoryIds() : [];
+    for (const [key, json] of entries) {
       const record = parseDocumentRecord(json);
       if (record) {
         records.push(record);

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import {readPrefixedEntries} from './read_prefixed_entries';
 
 const KEY_PREFIX = 'sync/';
 const DRIVE_ID_KEY = `${KEY_PREFIX}driveId`;
@@ -20,12 +21,9 @@ export default class SyncRecords {
     if (this.#values) {
       return;
     }
-    const keys = await this.#keyValueStore.getAllKeys();
-    const pairs = await this.#keyValueStore.multiGet(
-      keys.filter(key => key.startsWith(KEY_PREFIX)),
-    );
+    const entries = await readPrefixedEntries(this.#keyValueStore, KEY_PREFIX);
     this.#values ??= new Map(
-      pairs.map(([key, json]) => [key, JSON.parse(json)]),
+      entries.map(([key, json]) => [key, JSON.parse(json)]),
     );
   }
 

@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import {MEGABYTE} from '../utils/units';
+import {getNamePrefix} from './cache_names';
 import CacheDirectory from './CacheDirectory';
 
 /**
@@ -57,14 +58,14 @@ export default class TileCache {
   /** Also refuses the files of work in progress, until `allowDocument`. */
   async removeDocument(contentHash) {
     await Promise.all([
-      this.images.removeFiles(`${contentHash}-`),
-      this.data.removeFiles(`${contentHash}-`),
+      this.images.removeFiles(getNamePrefix(contentHash)),
+      this.data.removeFiles(getNamePrefix(contentHash)),
     ]);
   }
 
   allowDocument(contentHash) {
-    this.images.allowFiles(`${contentHash}-`);
-    this.data.allowFiles(`${contentHash}-`);
+    this.images.allowFiles(getNamePrefix(contentHash));
+    this.data.allowFiles(getNamePrefix(contentHash));
   }
 
   /** Removes other versions and enforces the limits. Never rejects. */

@@ -1,7 +1,10 @@
-// Every name starts with `<contentHash>-`, which TileCache.removeDocument matches.
-
 export const PAGE_SIZES_KEY = 'page-sizes';
 export const PAGE_TEXTS_KEY = 'text';
+
+/** Every name below starts with this. */
+export function getNamePrefix(contentHash) {
+  return `${contentHash}-`;
+}
 
 export function getDataName(contentHash, key) {
   return `${contentHash}-${key}.json`;
