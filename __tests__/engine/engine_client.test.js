@@ -109,16 +109,20 @@ test('a cancelled parse that ends at once is freed without a restart', async () 
   expect(getRestartCount()).toBe(0);
 });
 
-test('a WebAssembly trap restarts the engine', async () => {
-  const {engine, openDocument, getRestartCount} = createRendererFixture();
-  const document = await openDocument();
-  jest
-    .spyOn(engine.methods, 'getOutline')
-    .mockRejectedValue(new Error('unreachable'));
+test.each([
+  ['a WebAssembly trap', 'FILE_UNREADABLE', new WebAssembly.RuntimeError()],
+  ['any other exception', 'ENGINE_FAILED', new RangeError()],
+])(
+  '%s fails with %s and restarts the engine',
+  async (_, expectedCode, error) => {
+    const {engine, openDocument, getRestartCount} = createRendererFixture();
+    const document = await openDocument();
+    jest.spyOn(engine.methods, 'getOutline').mockRejectedValue(error);
 
-  expect(await getRejectionCode(document.getOutline())).toBe('ENGINE_FAILED');
-  expect(getRestartCount()).toBe(1);
-});
+    expect(await getRejectionCode(document.getOutline())).toBe(expectedCode);
+    expect(getRestartCount()).toBe(1);
+  },
+);
 
 test('a refused file does not restart the engine', async () => {
   const {openDocument, getRestartCount} = createRendererFixture();

@@ -43,6 +43,13 @@ export function decodeChunk(message) {
   );
 }
 
+/** A parser that traps, as rhwp does in a panic, has met a damaged page. */
+function getUnexpectedErrorCode(error) {
+  return typeof error === 'string' || error?.name === 'RuntimeError'
+    ? ErrorCode.FILE_UNREADABLE
+    : ErrorCode.ENGINE_FAILED;
+}
+
 /**
  * A fatal error restarts the engine. An Error without a code may be a trap that
  * left WebAssembly memory inconsistent; rhwp's orderly failures are strings.
@@ -51,7 +58,7 @@ function serializeError(error) {
   const code = getErrorCode(error);
   const isUnexpected = code === ErrorCode.UNEXPECTED;
   return {
-    code: isUnexpected ? ErrorCode.ENGINE_FAILED : code,
+    code: isUnexpected ? getUnexpectedErrorCode(error) : code,
     message: String(error?.message ?? error),
     isFatal: isUnexpected ? typeof error !== 'string' : error.isFatal === true,
   };
