@@ -69,9 +69,11 @@ export default class SyncRecords {
     return this.#writeValue(FILES_PREFIX + documentId, knownFiles);
   }
 
-  /** Repeats the writes that failed, as on full storage. */
+  /** Repeats the writes that failed, as on full storage. It never rejects. */
   async saveUnsavedValues() {
-    await Promise.all([...this.#unsavedKeys].map(key => this.#saveValue(key)));
+    await Promise.allSettled(
+      [...this.#unsavedKeys].map(key => this.#saveValue(key)),
+    );
   }
 
   async #writeValue(key, value) {

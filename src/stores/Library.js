@@ -118,7 +118,7 @@ export default types
         yield sync.recordDeletion(id);
         yield self.removeDocument(id);
         // On full storage, the tombstone fits only now.
-        yield sync.records.saveUnsavedValues().catch(noop);
+        yield sync.records.saveUnsavedValues();
       }),
 
       renameDocument(id, title) {
