@@ -1,4 +1,4 @@
-import {removeExpiredExports} from './export_files';
+import {removeExpiredExports} from './remove_expired_exports';
 
 /** Creates the directories and removes what an interrupted run left in them. */
 export async function prepareStorage({fileSystem, paths}) {

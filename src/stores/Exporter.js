@@ -1,9 +1,7 @@
 import noop from 'lodash/noop';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
-import {
-  assertOriginalUnchanged,
-  removeExpiredExports,
-} from '../api/export_files';
+import {assertOriginalUnchanged} from '../api/assert_original_unchanged';
+import {removeExpiredExports} from '../api/remove_expired_exports';
 import i18n from '../locales';
 import {getErrorCode, isCancellation, throwIfAborted} from '../utils/errors';
 import {createExportFileName} from '../utils/files/file_names';

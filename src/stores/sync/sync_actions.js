@@ -1,5 +1,5 @@
 import {getEnv} from 'mobx-state-tree';
-import {assertOriginalUnchanged} from '../../api/export_files';
+import {assertOriginalUnchanged} from '../../api/assert_original_unchanged';
 import {createCancellation} from '../../utils/errors';
 import {mergeHistories} from '../../utils/sync/conflict_resolution';
 import {SyncAction} from '../../utils/sync/plan_sync_action';

@@ -1,4 +1,3 @@
-import {AppError, ErrorCode} from '../utils/errors';
 import {DAY_MS} from '../utils/units';
 
 // On Android the receiving app reads a shared file after the share sheet has
@@ -16,14 +15,4 @@ export async function removeExpiredExports({fileSystem, paths}) {
       )
       .map(entry => fileSystem.remove(entry.path)),
   );
-}
-
-export async function assertOriginalUnchanged({fileSystem}, document) {
-  const contentHash = await fileSystem.hashFile(document.originalPath);
-  if (contentHash !== document.contentHash) {
-    throw new AppError(
-      ErrorCode.HASH_MISMATCH,
-      `contentHash is ${contentHash}: expected ${document.contentHash}`,
-    );
-  }
 }
