@@ -38,8 +38,11 @@ export default types
     const stageFile = flow(function* ({document, directory, file, writeFile}) {
       const abortController = new AbortController();
       const {signal} = abortController;
-      const onProgress = progress =>
-        signal.aborted || self.setProgress(progress);
+      const onProgress = progress => {
+        if (!signal.aborted) {
+          self.setProgress(progress);
+        }
+      };
       self.task = {fileName: file.fileName, progress: null, abortController};
       try {
         yield assertOriginalUnchanged(environment, document);

@@ -12,10 +12,10 @@ import Search from './models/Search';
 import Selection from './models/Selection';
 import Viewport from './models/Viewport';
 
-/** The most reading that is forgotten when the system kills the app. */
+/** The stored `lastPageIndex` lags the viewport by at most this. */
 const PAGE_SAVE_INTERVAL_MS = 300;
 
-/** A user who reads this many pages past a jump no longer wants to return. */
+/** `lastJump` is cleared at this distance from its target page. */
 const JUMP_EXPIRY_PAGE_COUNT = 4;
 
 /** One open document. It is the root of its own tree. */

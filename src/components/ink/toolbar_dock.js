@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     height: TOOLBAR_HEIGHT,
     justifyContent: 'center',
   },
-  // The writing hand may rest on the toolbar.
+  // Palm rejection while the stylus is down.
   inert: {pointerEvents: 'none'},
 });

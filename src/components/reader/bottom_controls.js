@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
     pointerEvents: 'box-none',
   },
-  // The writing hand rests on this edge.
+  // Palm rejection while the stylus is down.
   inert: {pointerEvents: 'none'},
 });

@@ -83,9 +83,12 @@ export function createCameraController(sharedValues, scrollViewRef) {
   function trackScroll(y) {
     'worklet';
     scrollY.set(y);
-    const hasArrived =
+    const isAlignmentComplete =
       offsetSource.get() === OffsetSource.NONE && isScrollViewAligned();
-    if (offsetSource.get() === OffsetSource.SCROLL_VIEW || hasArrived) {
+    if (
+      offsetSource.get() === OffsetSource.SCROLL_VIEW ||
+      isAlignmentComplete
+    ) {
       followScrollView();
     }
   }

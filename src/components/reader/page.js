@@ -11,7 +11,7 @@ import PageText from './page_text';
 import PageTint from './page_tint';
 import {usePageImages} from './use_page_images';
 
-/** Leaves the thread to the frame that shows the page. */
+/** Keeps prefetching from delaying the frame that shows the page. */
 const PREFETCH_DELAY_MS = 50;
 
 export default observer(function Page({reader, pageIndex}) {

@@ -35,7 +35,7 @@ export default observer(function SyncSettingsGroup() {
   const nowMs = useCurrentTimeMs();
   const {status} = sync;
   const isUnavailable = status === SyncStatus.UNAVAILABLE;
-  const hasProblem = settings.syncEnabled && FAILURE_STATUSES.includes(status);
+  const hasFailure = settings.syncEnabled && FAILURE_STATUSES.includes(status);
   const reachKey = canPickDirectory
     ? 'sync.reach.directory'
     : 'sync.reach.account';
@@ -48,7 +48,7 @@ export default observer(function SyncSettingsGroup() {
         icon={isUnavailable ? 'cloudOff' : 'cloud'}
         title={t('sync.switch')}
         subtitle={formatSyncStatus(t, sync, nowMs)}
-        subtitleColor={hasProblem ? 'danger' : 'secondaryText'}
+        subtitleColor={hasFailure ? 'danger' : 'secondaryText'}
         disabled={isUnavailable}
         isOn={settings.syncEnabled}
         onChange={syncEnabled => settings.update({syncEnabled})}

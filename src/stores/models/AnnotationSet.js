@@ -8,7 +8,7 @@ import AnnotationContent from './AnnotationContent';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
-/** The most writing that a crash can lose when the user never pauses. */
+/** Bounds the age of unsaved strokes during continuous input. */
 const AUTOSAVE_MAX_DELAY_MS = 10000;
 
 const SAVE_RETRY_DELAY_MS = 5000;

@@ -1,4 +1,4 @@
-import {MAX_TITLE_LENGTH} from './heading_signals';
+import {MAX_HEADING_LENGTH} from './heading_signals';
 
 /** An outline with fewer entries may be a style that was applied by accident. */
 const MIN_COMPLETE_ENTRY_COUNT = 3;
@@ -8,7 +8,9 @@ const MIN_COMPLETE_PAGE_RATIO = 0.3;
 
 /** Some authors use outline levels only to number questions or sentences. */
 function hasTitles(outline) {
-  const titles = outline.filter(({title}) => title.length <= MAX_TITLE_LENGTH);
+  const titles = outline.filter(
+    ({title}) => title.length <= MAX_HEADING_LENGTH,
+  );
   return titles.length > Math.max(1, outline.length / 2);
 }
 

@@ -1,7 +1,7 @@
 import {getDominantValue} from '../collections';
 import {hasMarker, MarkerKind} from './markers';
 
-export const MAX_TITLE_LENGTH = 70;
+export const MAX_HEADING_LENGTH = 70;
 const MAX_TITLE_LINE_COUNT = 2;
 
 /** Points. Sizes this close count as equal. */
@@ -34,7 +34,7 @@ export function isTitleText(block) {
   return (
     !block.isTableBody &&
     block.lineCount <= MAX_TITLE_LINE_COUNT &&
-    text.length <= MAX_TITLE_LENGTH &&
+    text.length <= MAX_HEADING_LENGTH &&
     TWO_LETTERS.test(text) &&
     !SENTENCE_END.test(text) &&
     !CAPTION.test(text) &&

@@ -29,8 +29,11 @@ export function createSearchPages(texts, firstPageIndex = 0) {
  * @returns {{page, offset, length}[]}
  */
 export function findMatches(pages, pattern, limit = Infinity) {
+  if (!pattern) {
+    return [];
+  }
   const matches = [];
-  for (const page of pattern ? pages : []) {
+  for (const page of pages) {
     pattern.lastIndex = 0;
     while (matches.length < limit) {
       const result = pattern.exec(page.normalizedText);

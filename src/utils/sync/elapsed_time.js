@@ -9,10 +9,12 @@ const UNIT_DURATIONS_MS = [
 
 /** Rounds down to whole units. Under a minute, the unit is `now`. */
 export function roundElapsedTime(elapsedMs) {
-  const match = UNIT_DURATIONS_MS.find(([, unitMs]) => elapsedMs >= unitMs);
-  if (!match) {
+  const unitDuration = UNIT_DURATIONS_MS.find(
+    ([, unitMs]) => elapsedMs >= unitMs,
+  );
+  if (!unitDuration) {
     return {unit: 'now', count: 0};
   }
-  const [unit, unitMs] = match;
+  const [unit, unitMs] = unitDuration;
   return {unit, count: Math.floor(elapsedMs / unitMs)};
 }
