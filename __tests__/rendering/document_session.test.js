@@ -160,6 +160,19 @@ describe('page text', () => {
     expect(texts).toEqual(TWENTY_PAGES);
   });
 
+  test('of a PDF does not wait for a page that the platform is drawing', async () => {
+    const {app, session} = await openSession({format: 'pdf'});
+    const suspension = suspendNextCall(app.pdfRasterizer, 'renderPage');
+    const imageRequest = session.requestImage(PAGE_REQUEST);
+    const resumeRendering = await suspension;
+
+    const texts = await session.readPageTexts();
+    resumeRendering();
+    await imageRequest;
+
+    expect(texts).toEqual(['a', 'b', 'c']);
+  });
+
   test('is not extracted again after an aborted read', async () => {
     const {app, session} = await openSession({pages: TWENTY_PAGES});
     const getPageTexts = jest.spyOn(app.engine.methods, 'getPageTexts');

@@ -4,7 +4,7 @@ import {
   rejectOnAbort,
   throwIfAborted,
 } from '../utils/errors';
-import RenderQueue from './RenderQueue';
+import RenderQueue, {RenderPriority} from './RenderQueue';
 
 /** The connections that share each PageRenderer, and so one engine. */
 const connectionsByRenderer = new WeakMap();
@@ -23,6 +23,8 @@ function getConnections(pageRenderer) {
  */
 export default class DocumentConnection {
   queue = new RenderQueue();
+  // The platform draws on its own thread, so a PDF's text waits for no image.
+  textQueue = new RenderQueue();
   abortController = new AbortController();
   opening = null;
   isClosed = false;
@@ -45,9 +47,12 @@ export default class DocumentConnection {
   /** Queues `run(openDocument)`. RenderQueue.enqueue describes the options. */
   async runTask({run, ...request}) {
     throwIfAborted(request.signal);
-    const {queue, abortController} = this;
+    const {abortController} = this;
     const openDocument = await rejectOnAbort(this.open(), request.signal);
     throwIfAborted(abortController.signal);
+    const isIndependent =
+      request.priority === RenderPriority.TEXT && !openDocument.isDrawnByEngine;
+    const queue = isIndependent ? this.textQueue : this.queue;
     return queue.enqueue({...request, run: () => run(openDocument)});
   }
 
@@ -106,13 +111,15 @@ export default class DocumentConnection {
 
   /** Cancels all work and closes the document. A later task opens it again. */
   async releaseDocument() {
-    const {queue, abortController, opening} = this;
+    const {queue, textQueue, abortController, opening} = this;
     this.queue = new RenderQueue();
+    this.textQueue = new RenderQueue();
     this.abortController = new AbortController();
     this.opening = null;
     abortController.abort();
     await Promise.all([
       queue.cancelAll(),
+      textQueue.cancelAll(),
       // The tasks have already reported a failed or cancelled open.
       opening?.result.then(openDocument => openDocument.close()).catch(noop),
     ]);

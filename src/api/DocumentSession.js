@@ -19,6 +19,9 @@ import {RenderPriority} from './RenderQueue';
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
 const TEXT_BATCH_PAGE_COUNT = 8;
 
+/** The engine idles while the UI shows a batch, and no tile waits for these. */
+const PDF_TEXT_BATCH_PAGE_COUNT = 32;
+
 /**
  * Everything that is derived from one document. Each request is answered from
  * the cache when possible; only a miss opens the document and joins the queue.
@@ -115,11 +118,17 @@ export default class DocumentSession {
       onPageTexts(0, cachedTexts);
       return cachedTexts;
     }
-    const pageCount = (await rejectOnAbort(this.getPageSizes(), signal)).length;
+    const {pageCount, isDrawnByEngine} = await rejectOnAbort(
+      this.connection.open(),
+      signal,
+    );
+    const batchPageCount = isDrawnByEngine
+      ? TEXT_BATCH_PAGE_COUNT
+      : PDF_TEXT_BATCH_PAGE_COUNT;
     const texts = [];
-    for (let index = 0; index < pageCount; index += TEXT_BATCH_PAGE_COUNT) {
+    for (let index = 0; index < pageCount; index += batchPageCount) {
       throwIfAborted(signal);
-      const count = Math.min(TEXT_BATCH_PAGE_COUNT, pageCount - index);
+      const count = Math.min(batchPageCount, pageCount - index);
       const batch = await rejectOnAbort(
         this.extractTexts(index, count),
         signal,

@@ -10,9 +10,10 @@ export default class OpenDocument {
   isClosed = false;
 
   /** `rasterizer` is {pageSizes, renderPage(request), close()}. */
-  constructor({engineDocument, rasterizer, hasStyledLines}) {
+  constructor({engineDocument, rasterizer, isDrawnByEngine, hasStyledLines}) {
     this.engineDocument = engineDocument;
     this.rasterizer = rasterizer;
+    this.isDrawnByEngine = isDrawnByEngine;
     this.hasStyledLines = hasStyledLines;
     this.pageSizes = rasterizer.pageSizes;
     this.pageCount = rasterizer.pageSizes.length;

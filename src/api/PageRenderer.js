@@ -32,6 +32,7 @@ export default class PageRenderer {
     const source = {path, password, contentHash};
     const engineDocument = new EngineDocument(this.environment, source);
     let rasterizer = null;
+    let isDrawnByEngine;
     try {
       if (isPdf) {
         await assertPdfIsComplete(fileSystem, path);
@@ -41,6 +42,7 @@ export default class PageRenderer {
           pageSizes,
         );
       }
+      isDrawnByEngine = rasterizer === null;
       rasterizer ??= await openEngineRasterizer(engineDocument, signal);
       throwIfAborted(signal);
       validatePageSizes(rasterizer.pageSizes);
@@ -52,6 +54,7 @@ export default class PageRenderer {
     return new OpenDocument({
       engineDocument,
       rasterizer,
+      isDrawnByEngine,
       hasStyledLines: !isPdf,
     });
   }
