@@ -6,9 +6,6 @@ import {useImageUri} from './use_image_uri';
 
 const FADE_DURATION_MS = 120;
 
-/** An image that arrives sooner replaces nothing that the user has looked at. */
-const FADE_THRESHOLD_MS = 250;
-
 function getImageFrame({region, pageWidthPx}, pageWidth) {
   const pointsPerPixel = pageWidth / pageWidthPx;
   return {
@@ -19,10 +16,8 @@ function getImageFrame({region, pageWidthPx}, pageWidth) {
   };
 }
 
-function FadingImage({uri, frame, requestTime, onOpaque, onError}) {
-  const [shouldFade] = useState(
-    () => Date.now() - requestTime > FADE_THRESHOLD_MS,
-  );
+function FadingImage({uri, frame, requestTime, isLate, onOpaque, onError}) {
+  const [shouldFade] = useState(() => isLate(requestTime));
   const opacity = useSharedValue(shouldFade ? 0 : 1);
 
   function startFadeIn() {
@@ -48,7 +43,13 @@ function FadingImage({uri, frame, requestTime, onOpaque, onError}) {
 }
 
 /** A base image or a tile. It is opaque between `onShow` and `onHide`. */
-export default memo(function PageImage({pageWidth, onShow, onHide, ...props}) {
+export default memo(function PageImage({
+  pageWidth,
+  isLate,
+  onShow,
+  onHide,
+  ...props
+}) {
   // The parent rebuilds equal images as it scrolls. Its `key` identifies one.
   const [image] = useState(props.image);
   const {uri, handleLoadError} = useImageUri({...props, image});
@@ -70,6 +71,7 @@ export default memo(function PageImage({pageWidth, onShow, onHide, ...props}) {
         uri={uri}
         frame={getImageFrame(image, pageWidth)}
         requestTime={requestTime}
+        isLate={isLate}
         onOpaque={() => setOpaque(true)}
         onError={handleLoadError}
       />

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {RenderPriority} from '../../api/RenderQueue';
 import {getErrorCode} from '../../utils/errors';
@@ -15,6 +15,9 @@ const VISIBLE_MARGINS = {marginX: 0, marginY: 0};
 
 /** Tiles this near the viewport are sharp before slow scrolling reveals them. */
 const PREFETCH_MARGINS = {marginX: 128, marginY: 400};
+
+/** An image that arrives sooner replaces nothing that the user has looked at. */
+const FADE_THRESHOLD_MS = 250;
 
 function useTiles({viewport, page, grid, pageWidth}, margins) {
   const tileRange = useComputed(
@@ -80,9 +83,20 @@ export function usePageImages(reader, pageIndex) {
   const {visibleTiles, ...required} = useRequiredImages(reader, pageIndex);
   const [shownImages, setShownImages] = useState([]);
   const [errorCode, setErrorCode] = useState(null);
+  const firstShowTimeRef = useRef(Infinity);
   const handlers = useMemo(
     () => ({
-      onShow: image => setShownImages(images => [...images, image]),
+      // The first image of a page is never late: a fade would prolong the blank.
+      isLate: requestTime =>
+        Date.now() - Math.max(requestTime, firstShowTimeRef.current) >
+        FADE_THRESHOLD_MS,
+      onShow: image => {
+        firstShowTimeRef.current = Math.min(
+          firstShowTimeRef.current,
+          Date.now(),
+        );
+        setShownImages(images => [...images, image]);
+      },
       onHide: image =>
         setShownImages(images => images.filter(({key}) => key !== image.key)),
       onError: error => setErrorCode(getErrorCode(error)),
