@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {useTheme} from '../context/theme';
 import {ICONS} from './icons';
 
 /** `name` is a key of ICONS, and `color` a key of the theme's colours. */
-export default function Icon({name, size = 22, color = 'text', isFilled}) {
+export default memo(function Icon({name, size = 22, color = 'text', isFilled}) {
   const {colors} = useTheme();
   const {Component} = ICONS[name];
   return (
@@ -14,4 +15,4 @@ export default function Icon({name, size = 22, color = 'text', isFilled}) {
       fill={isFilled ? colors[color] : 'none'}
     />
   );
-}
+});

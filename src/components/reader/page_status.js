@@ -5,7 +5,11 @@ import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 import Spinner from '../common/spinner';
 import Text from '../common/text';
+import {useDelayedFlag} from '../common/use_delayed_flag';
 import {createThemedStyles} from '../context/theme';
+
+/** Most images arrive sooner, and a spinner would only flicker and delay them. */
+const PLACEHOLDER_DELAY_MS = 200;
 
 /** Centres `children` in the visible part of a page, at any zoom. */
 const VisibleArea = observer(function VisibleArea({
@@ -24,16 +28,16 @@ const VisibleArea = observer(function VisibleArea({
 
 export const PagePlaceholder = observer(function PagePlaceholder(props) {
   const {t} = useTranslation();
-  const label = t('common.pageNumber', {number: props.pageIndex + 1});
+  const isOverdue = useDelayedFlag(true, PLACEHOLDER_DELAY_MS);
   // Following the viewport costs a render a frame, which delays the images.
-  if (props.reader.viewport.isScrolling) {
+  if (!isOverdue || props.reader.viewport.isScrolling) {
     return null;
   }
   return (
     <VisibleArea aria-hidden {...props}>
       <Spinner />
       <Text variant="captionLabel" color="secondaryText">
-        {label}
+        {t('common.pageNumber', {number: props.pageIndex + 1})}
       </Text>
     </VisibleArea>
   );
