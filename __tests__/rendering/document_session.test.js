@@ -66,6 +66,15 @@ test('a closed session cancels requests instead of opening the document again', 
   });
 });
 
+test('a page that traps during the font scan gives an empty font list', async () => {
+  const {app, session} = await openSession();
+  jest
+    .spyOn(app.engine.methods, 'getFontSubstitutions')
+    .mockRejectedValue(new WebAssembly.RuntimeError('unreachable'));
+
+  expect(await session.getFontSubstitutions()).toEqual([]);
+});
+
 describe('images', () => {
   test('a dark tile is rendered with its region and the colour matrix', async () => {
     const {app, session} = await openSession();

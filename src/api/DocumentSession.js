@@ -13,7 +13,11 @@ import {
   PAGE_TEXTS_KEY,
 } from './cache_names';
 import DocumentConnection from './DocumentConnection';
-import {readStyledLines, readTextBatch} from './page_extraction';
+import {
+  readFontSubstitutions,
+  readStyledLines,
+  readTextBatch,
+} from './page_extraction';
 import {RenderPriority} from './RenderQueue';
 
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
@@ -159,9 +163,7 @@ export default class DocumentSession {
 
   getFontSubstitutions() {
     return this.getDocumentValue('fonts', () =>
-      this.runTextTask('fonts', openDocument =>
-        openDocument.getFontSubstitutions(),
-      ),
+      this.runTextTask('fonts', readFontSubstitutions),
     );
   }
 

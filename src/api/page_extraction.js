@@ -27,3 +27,9 @@ export function readStyledLines(openDocument, pageIndex) {
     .getStyledLines(pageIndex)
     .catch(recoverFromError(ErrorCode.FILE_UNREADABLE, () => []));
 }
+
+export function readFontSubstitutions(openDocument) {
+  return openDocument
+    .getFontSubstitutions()
+    .catch(recoverFromError(ErrorCode.FILE_UNREADABLE, () => []));
+}
