@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {finishExport} from './support/library';
+import {getContentsTree, openContents} from './support/navigation';
 import {
   getPageIndicator,
   goToPage,
@@ -17,6 +18,16 @@ test('the search field has the focus when its panel opens', async ({
   await expect(
     page.getByRole('searchbox', {name: 'Search this document'}),
   ).toBeFocused();
+});
+
+test('rotating the tablet closes an open sheet', async ({app, page}) => {
+  await app.openSample('review');
+  await openContents(app);
+  await expect(getContentsTree(app)).toBeVisible();
+
+  await page.setViewportSize({width: 834, height: 1194});
+
+  await expect(getContentsTree(app)).not.toBeAttached();
 });
 
 test.describe('in a window 320 pt wide', () => {

@@ -1,11 +1,27 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {RADIUS, SHADOW} from '../../theme/tokens';
 import {createThemedStyles, useTheme} from '../context/theme';
 import IconButton from './icon_button';
 import Text from './text';
+
+/**
+ * ActionSheet keeps its offset from the window's top edge, so a rotation would
+ * leave it outside the window or in its middle.
+ */
+function useHideOnResize(sheetRef) {
+  const {height} = useWindowDimensions();
+  const [initialHeight] = useState(height);
+  const isResized = height !== initialHeight;
+  useEffect(() => {
+    if (isResized) {
+      sheetRef.current.hide();
+    }
+  }, [isResized, sheetRef]);
+}
 
 /** The frame of a registered bottom sheet. Other props go to ActionSheet. */
 export default function Sheet({
@@ -19,6 +35,7 @@ export default function Sheet({
   const {colors} = useTheme();
   const sheetRef = useSheetRef();
   const isMotionReduced = useReducedMotion();
+  useHideOnResize(sheetRef);
   return (
     <ActionSheet
       gestureEnabled
