@@ -18,3 +18,13 @@ captureState('unexpected-error', async ({app}) => {
   await app.openSample('review');
   await failRendering(app);
 });
+
+captureState('launch-failed', async ({app, page}) => {
+  await page.addInitScript(() => {
+    window.Storage.prototype.getItem = () => {
+      throw new Error('localStorage is not readable');
+    };
+  });
+  await page.reload();
+  await app.getButton('common.retry').waitFor();
+});

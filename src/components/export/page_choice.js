@@ -18,10 +18,10 @@ function PageOption({title, pageCount, isSelected, onPress}) {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}>
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-      <Text variant="label" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="secondaryText">{pageCountLabel}</Text>
+      <View style={styles.labels}>
+        <Text variant="label">{title}</Text>
+        <Text color="secondaryText">{pageCountLabel}</Text>
+      </View>
     </Touchable>
   );
 }
@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 16,
+    paddingVertical: 8,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,
@@ -79,5 +80,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.secondaryText,
   },
   selectedRadio: {borderWidth: 6, borderColor: colors.accent},
-  title: {flex: 1},
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 }));

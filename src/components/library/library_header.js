@@ -49,7 +49,7 @@ export default observer(function LibraryHeader({isEmpty, onOpenSettings}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {librarySearch} = useStores();
-  const {isCompact} = useWindowClass();
+  const isCompact = useWindowClass().isCompactForText;
   const [isSearchOpen, setSearchOpen] = useState(false);
   const isFocused = useIsFocused();
   const isSearchExpanded =

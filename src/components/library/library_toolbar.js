@@ -39,7 +39,7 @@ const FilterChips = observer(function FilterChips() {
 export default observer(function LibraryToolbar() {
   const {t} = useTranslation();
   const {settings} = useStores();
-  const {isCompact} = useWindowClass();
+  const isCompact = useWindowClass().isCompactForText;
   const otherLayout = settings.libraryLayout === 'grid' ? 'list' : 'grid';
   const layoutTitle = t(`library.layout.${otherLayout}`);
   const toggleLayout = () => settings.update({libraryLayout: otherLayout});

@@ -111,7 +111,7 @@ export default observer(function ConflictDialog() {
 const styles = StyleSheet.create({
   content: {gap: 12},
   row: {flexDirection: 'row', gap: 16},
-  sideButton: {flex: 1, paddingHorizontal: 4},
+  sideButton: {flex: 1, paddingHorizontal: 12},
   error: {textAlign: 'center'},
   postponeButton: {marginTop: -8, marginBottom: -12},
 });
