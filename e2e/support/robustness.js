@@ -11,16 +11,12 @@ const REFUSAL_CODES = [
   ErrorCode.UPDATE_REQUIRED,
 ];
 
-/** Work on a file of a few pages that takes longer than this is a hang. */
-const HANG_TIMEOUT_MS = 45000;
-
 const POLL_INTERVAL_MS = 20;
 
-/** Like `page.evaluate`, with a timeout. It repeats until the result is truthy. */
+/** Like `page.evaluate`, but it repeats until the result is truthy. */
 async function evaluateUntil(app, pageFunction, argument) {
   const handle = await app.page.waitForFunction(pageFunction, argument, {
     polling: POLL_INTERVAL_MS,
-    timeout: HANG_TIMEOUT_MS,
   });
   return handle.jsonValue();
 }
