@@ -80,6 +80,7 @@ test('matches appear before the last page is extracted', async () => {
   search.open();
   search.setQuery('budget');
   await secondBatch;
+  await flushPromises();
 
   expect(search).toMatchObject({status: 'searching', currentIndex: 0});
 });

@@ -23,7 +23,7 @@ import {RenderPriority} from './RenderQueue';
 /** A page of HWP takes about 10 ms, and a tile may have to wait for one batch. */
 const TEXT_BATCH_PAGE_COUNT = 8;
 
-/** The engine idles while the UI shows a batch, and no tile waits for these. */
+/** Each batch costs a render of the search results, and no tile waits for these. */
 const PDF_TEXT_BATCH_PAGE_COUNT = 32;
 
 /**
@@ -132,11 +132,12 @@ export default class DocumentSession {
     const texts = [];
     for (let index = 0; index < pageCount; index += batchPageCount) {
       throwIfAborted(signal);
-      const count = Math.min(batchPageCount, pageCount - index);
-      const batch = await rejectOnAbort(
-        this.extractTexts(index, count),
-        signal,
-      );
+      const extraction = this.extractTexts(index, batchPageCount);
+      if (index + batchPageCount < pageCount) {
+        // Queued now, so that the engine works while the UI shows this batch.
+        this.extractTexts(index + batchPageCount, batchPageCount);
+      }
+      const batch = await rejectOnAbort(extraction, signal);
       texts.push(...batch);
       onPageTexts(index, batch);
     }

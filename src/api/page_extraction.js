@@ -10,10 +10,11 @@ function readPageText(openDocument, pageIndex) {
   );
 }
 
+/** `count` is clamped to the end of the document. */
 export function readTextBatch(openDocument, firstPageIndex, count) {
   const readEachPage = () =>
     Promise.all(
-      times(count, offset =>
+      times(Math.min(count, openDocument.pageCount - firstPageIndex), offset =>
         readPageText(openDocument, firstPageIndex + offset),
       ),
     );
