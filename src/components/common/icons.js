@@ -9,7 +9,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -27,8 +26,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
 import Folder from 'lucide-react-native/icons/folder';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Hash from 'lucide-react-native/icons/hash';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -71,7 +68,6 @@ export const ICONS = {
   bookmark: {Component: Bookmark, sfSymbol: 'bookmark'},
   bookmarkRemove: {Component: BookmarkX, sfSymbol: 'bookmark.slash'},
   check: {Component: Check},
-  checkCircle: {Component: CircleCheck},
   chevronDown: {Component: ChevronDown},
   chevronRight: {Component: ChevronRight},
   chevronUp: {Component: ChevronUp},
@@ -90,14 +86,12 @@ export const ICONS = {
   document: {Component: FileText, sfSymbol: 'doc.text'},
   documentError: {Component: FileX},
   documents: {Component: Files},
-  dragHandle: {Component: GripVertical},
   eraser: {Component: Eraser},
   error: {Component: CircleAlert},
   exportPdf: {Component: FileOutput, sfSymbol: 'doc.richtext'},
   filter: {Component: ListFilter},
   finger: {Component: Pointer},
   font: {Component: Type, sfSymbol: 'textformat'},
-  goToPage: {Component: Hash, sfSymbol: 'number'},
   grid: {Component: LayoutGrid, sfSymbol: 'square.grid.2x2'},
   highlighter: {Component: Highlighter},
   info: {Component: Info},

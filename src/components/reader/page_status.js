@@ -28,9 +28,9 @@ const VisibleArea = observer(function VisibleArea({
 
 export const PagePlaceholder = observer(function PagePlaceholder(props) {
   const {t} = useTranslation();
-  const isOverdue = useDelayedFlag(true, PLACEHOLDER_DELAY_MS);
+  const hasDelayElapsed = useDelayedFlag(true, PLACEHOLDER_DELAY_MS);
   // Following the viewport costs a render a frame, which delays the images.
-  if (!isOverdue || props.reader.viewport.isScrolling) {
+  if (!hasDelayElapsed || props.reader.viewport.isScrolling) {
     return null;
   }
   return (

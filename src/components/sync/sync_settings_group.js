@@ -36,14 +36,14 @@ export default observer(function SyncSettingsGroup() {
   const {status} = sync;
   const isUnavailable = status === SyncStatus.UNAVAILABLE;
   const hasFailure = settings.syncEnabled && FAILURE_STATUSES.includes(status);
-  const reachKey = canPickDirectory
-    ? 'sync.reach.directory'
-    : 'sync.reach.account';
+  const scopeKey = canPickDirectory
+    ? 'sync.scope.directory'
+    : 'sync.scope.account';
 
   return (
     <SettingsGroup
       title={t('sync.title')}
-      footer={`${t('sync.privacy')}\n${t(reachKey)}`}>
+      footer={`${t('sync.privacy')}\n${t(scopeKey)}`}>
       <SwitchRow
         icon={isUnavailable ? 'cloudOff' : 'cloud'}
         title={t('sync.switch')}
