@@ -2,6 +2,24 @@ const which = require('which');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new window would load its address bar's pages, for most of a second.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats those that affect a run.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -19,7 +37,11 @@ function findChromium() {
 /** Playwright's launch options for the installed Chromium. */
 function getLaunchOptions() {
   // Site isolation gives the engine's iframe its own process, as in a window.
-  return {executablePath: findChromium(), args: ['--site-per-process']};
+  const args = [
+    '--site-per-process',
+    `--disable-features=${DISABLED_FEATURES}`,
+  ];
+  return {executablePath: findChromium(), args};
 }
 
 module.exports = {getLaunchOptions};
