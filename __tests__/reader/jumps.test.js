@@ -39,6 +39,14 @@ test('revealing a visible rectangle does not scroll', async () => {
   expect(viewport.offsetY).toBe(0);
 });
 
+test('a rectangle under the font note is scrolled clear of it', async () => {
+  const {reader, viewport} = await openTestReader();
+
+  reader.revealRect(0, {x: 0.2, y: 0.45, w: 0.1, h: 0.02});
+
+  expect(viewport.offsetY).toBe(413);
+});
+
 test.each([0.5, 1, 4])(
   'a rectangle is revealed at a zoom of %d',
   async zoom => {

@@ -5,6 +5,9 @@ import {CONTROL_INSET} from './camera';
 /** A revealed frame lands this far down the viewport, above a keyboard. */
 const REVEAL_HEIGHT_FRACTION = 1 / 3;
 
+/** Clears the home bar, the page indicator, and a note or toolbar above it. */
+const BOTTOM_CONTROLS_INSET = 164;
+
 /** Visibility is rounded to a percent, so that equally visible pages tie. */
 const VISIBILITY_PRECISION = 100;
 
@@ -43,7 +46,7 @@ export function getRevealDistance(frame, {width, height}) {
   const isInsideX = frame.x >= 0 && frame.x + frame.width <= width;
   const isInsideY =
     frame.y >= CONTROL_INSET &&
-    frame.y + frame.height <= height - CONTROL_INSET;
+    frame.y + frame.height <= height - BOTTOM_CONTROLS_INSET;
   const targetX = Math.max(0, width - frame.width) / 2;
   const targetY = Math.max(0, height - frame.height) * REVEAL_HEIGHT_FRACTION;
   return {
