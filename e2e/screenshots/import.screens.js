@@ -71,9 +71,14 @@ captureState('import-wrong-password', async ({app}) => {
 });
 
 captureState('import-storage-full', async ({app, page}) => {
-  await page.evaluate(() => {
-    window.galpi.environment.keyValueStore.setItem = () =>
-      Promise.reject(new Error('database or disk is full'));
+  await page.evaluate(async () => {
+    const {fileSystem, keyValueStore} = window.galpi.environment;
+    // The page does not expose AppError, so a failed read supplies an instance.
+    const appError = await fileSystem
+      .readText('/missing')
+      .catch(error => error);
+    appError.code = 'STORAGE_FULL';
+    keyValueStore.setItem = () => Promise.reject(appError);
   });
   await app.pickFiles([readSample('report')]);
   await waitForError(app, 'STORAGE_FULL');
