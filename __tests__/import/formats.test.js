@@ -2,6 +2,7 @@ import {strToU8, zipSync} from 'fflate';
 import {createFakeDocumentBytes} from '../../dev/engine.fake';
 import {stageSourceFile} from '../../src/api/stage_source_file';
 import {detectFileType} from '../../src/utils/files/file_signature';
+import {flushPromises, suspendNextCall} from '../support/calls';
 import {createDocumentFile, getTitles, importFile} from '../support/library';
 import {hashBytes} from '../support/services';
 import {launchTablet} from '../support/tablet';
@@ -43,6 +44,18 @@ test('an import stores the cover', async () => {
   expect(await environment.coverStorage.findCoverUri(document)).toMatch(
     /^file:/,
   );
+});
+
+test('a received file opens before its cover is stored', async () => {
+  const tablet = await launchTablet();
+  const {root, environment} = tablet;
+  const suspension = suspendNextCall(environment.coverStorage, 'saveCover');
+
+  root.importer.receiveFiles([createDocumentFile(tablet, 'Report.hwp')]);
+  await suspension;
+  await flushPromises();
+
+  expect(root.reader.isReady).toBe(true);
 });
 
 test('an import leaves nothing staged or open', async () => {
