@@ -1,10 +1,12 @@
 import {buffer} from 'node:stream/consumers';
 import zlib from 'node:zlib';
 import PdfDocument from 'pdfkit';
+import {openInRenderer, renderPixels} from './support/engine';
 import {expect, test} from './support/fixtures';
 import {drawStroke, startAnnotating} from './support/ink';
 import {finishExport, receiveFile, submitPassword} from './support/library';
 import {readPdf} from './support/pdf_reading';
+import {getColor} from './support/pixels';
 import {createNumberedPdf, selectOverflowAction} from './support/reader';
 import {createFile} from './support/samples';
 
@@ -27,6 +29,18 @@ async function createMarkedPdf() {
   addMarkedPage(pdf.addPage(), 'Secret', shared);
   pdf.end();
   return createFile('Marked.pdf', await buffer(pdf));
+}
+
+/** A protected PDF whose first page has a black square in a hidden layer. */
+async function createLayeredPdf() {
+  const pdf = new PdfDocument({pdfVersion: '1.7', userPassword: 'secret'});
+  const layer = pdf.ref({Type: 'OCG'});
+  layer.end();
+  pdf._root.data.OCProperties = {OCGs: [layer], D: {OFF: [layer]}};
+  pdf.page.resources.data.Properties = {Answers: layer};
+  pdf.addContent('/OC /Answers BDC 0 0 100 100 re f EMC');
+  pdf.addPage().end();
+  return createFile('Layered.pdf', await buffer(pdf));
 }
 
 /** Returns the bytes of the file and of its inflated streams, as text. */
@@ -76,4 +90,30 @@ test('the annotated pages of a protected PDF need its password', async ({
   expect((await readPdf(file, 'secret')).pages).toEqual([
     {text: 'Page 1', filledPathCount: 1},
   ]);
+});
+
+test('a hidden layer stays hidden in the annotated pages', async ({app}) => {
+  await receiveFile(app, await createLayeredPdf());
+  await submitPassword(app, 'secret');
+
+  const file = await exportFirstPage(app);
+
+  const image = await renderPixels(
+    await openInRenderer(app, file, 'secret'),
+    0,
+  );
+  expect(getColor(image, 50, 50)).toEqual([255, 255, 255]);
+});
+
+test('the annotated pages of a protected PDF with layers need its password', async ({
+  app,
+}) => {
+  await receiveFile(app, await createLayeredPdf());
+  await submitPassword(app, 'secret');
+
+  const file = await exportFirstPage(app);
+
+  await expect(readPdf(file)).rejects.toMatchObject({
+    name: 'PasswordException',
+  });
 });
