@@ -21,6 +21,8 @@ const ASSET_PATHS = {
   'pdfium.wasm': 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm',
   'sans-regular.otf': `${SANS_DIRECTORY}/Pretendard-Regular.otf`,
   'sans-bold.otf': `${SANS_DIRECTORY}/Pretendard-Bold.otf`,
+  'pdf-sans.ttf':
+    'node_modules/@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
   'serif-regular.ttf': `${SERIF_DIRECTORY}/400Regular/NotoSerifKR_400Regular.ttf`,
   'serif-bold.ttf': `${SERIF_DIRECTORY}/700Bold/NotoSerifKR_700Bold.ttf`,
 };
