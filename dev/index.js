@@ -6,6 +6,7 @@ import {forwardBrowserEvents} from './browser_events';
 import {createPreviewServices} from './create_preview_services';
 import {mountDriveControls} from './drive/drive_controls';
 import {claimFirstLaunch, importSamples} from './samples/import_samples';
+import {reportReaderScrollsSynchronously} from './scroll_events';
 import {createBrowserSourceFile} from './sourceFile.fake';
 import {forwardWheelGestures} from './wheel_gestures';
 
@@ -20,6 +21,7 @@ async function startPreview() {
   const {App, root} = createApp(services);
   forwardBrowserEvents(services);
   forwardWheelGestures(root);
+  reportReaderScrollsSynchronously();
   mountDriveControls(services);
   registerRootComponent(App);
 

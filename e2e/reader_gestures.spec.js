@@ -67,9 +67,14 @@ test('the page stays still in every frame after a pinch ends', async ({
   await waitForPaint(page);
   const pageTops = await app.getPage(PAGE_INDEX).evaluateHandle(element => {
     const tops = [];
+    // A new observation is delivered after the frame's animation callbacks and
+    // before its paint. A timer could see a state that is never painted.
+    const observer = new ResizeObserver(() => {
+      tops.push(element.getBoundingClientRect().top);
+      observer.disconnect();
+    });
     function recordFrame() {
-      // A timer runs after the frame is painted.
-      setTimeout(() => tops.push(element.getBoundingClientRect().top));
+      observer.observe(element);
       requestAnimationFrame(recordFrame);
     }
     requestAnimationFrame(() => requestAnimationFrame(recordFrame));
